@@ -1,0 +1,8 @@
+import type { DeadlineHandler } from './deadlines/schedule';
+import type { Route } from './http/route';
+
+/** One part of the product: the routes it serves and the deadlines it runs. */
+export interface Area {
+  routes: Route[];
+  deadlines: DeadlineHandler[];
+}

@@ -1,0 +1,3 @@
+export interface CardProvider {
+  name: string;
+}

@@ -1,0 +1,3 @@
+import type { ErrorTable } from './definition';
+
+export const peopleErrors = {} as const satisfies ErrorTable;
