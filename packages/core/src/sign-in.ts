@@ -1,0 +1,4 @@
+export const signInCodeLength = 6;
+export const signInCodeMinutes = 10;
+
+export const roles = ['shopper', 'seller', 'operator'] as const;
