@@ -60,6 +60,60 @@ CREATE TABLE "decisions" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "points_balances" (
+	"user_id" uuid NOT NULL,
+	"country" text NOT NULL,
+	"earned" bigint NOT NULL,
+	"spent" bigint NOT NULL,
+	"entry_count" integer NOT NULL,
+	CONSTRAINT "points_balances_user_id_country_pk" PRIMARY KEY("user_id","country")
+);
+--> statement-breakpoint
+CREATE TABLE "points_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"country" text NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
+	"delta" bigint NOT NULL,
+	"balance_after" bigint DEFAULT 0 NOT NULL,
+	"effect" text NOT NULL,
+	"reason" text NOT NULL,
+	"source_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"refund_id" uuid,
+	"review_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "points_entries_in_line" UNIQUE("user_id","country","position"),
+	CONSTRAINT "points_entries_once" UNIQUE("source_id","effect"),
+	CONSTRAINT "points_sign_matches_effect" CHECK ("points_entries"."delta" <> 0 and ("points_entries"."delta" > 0) = ("points_entries"."effect" in ('earn', 'return'))),
+	CONSTRAINT "points_spend_within_balance" CHECK ("points_entries"."effect" <> 'spend' or "points_entries"."balance_after" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"country" text NOT NULL,
+	"currency" text NOT NULL,
+	"cause" text NOT NULL,
+	"reason" text DEFAULT '' NOT NULL,
+	"requested_minor" bigint NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"status" text NOT NULL,
+	"to" text NOT NULL,
+	"channel" text,
+	"decided_by" uuid,
+	"note" text,
+	"points_returned" bigint DEFAULT 0 NOT NULL,
+	"points_reversed" bigint DEFAULT 0 NOT NULL,
+	"failed_attempts" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone,
+	"paid_at" timestamp (3) with time zone,
+	CONSTRAINT "refunds_amount_positive" CHECK ("refunds"."amount_minor" > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "sellers" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -98,6 +152,31 @@ CREATE TABLE "uploads" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "wallet_balances" (
+	"user_id" uuid NOT NULL,
+	"country" text NOT NULL,
+	"balance_minor" bigint NOT NULL,
+	"entry_count" integer NOT NULL,
+	CONSTRAINT "wallet_balances_user_id_country_pk" PRIMARY KEY("user_id","country")
+);
+--> statement-breakpoint
+CREATE TABLE "wallet_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"country" text NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
+	"delta_minor" bigint NOT NULL,
+	"balance_after_minor" bigint DEFAULT 0 NOT NULL,
+	"reason" text NOT NULL,
+	"source_id" uuid NOT NULL,
+	"order_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "wallet_entries_in_line" UNIQUE("user_id","country","position"),
+	CONSTRAINT "wallet_entries_once" UNIQUE("source_id","reason"),
+	CONSTRAINT "wallet_sign_matches_reason" CHECK ("wallet_entries"."delta_minor" <> 0 and ("wallet_entries"."delta_minor" < 0) = ("wallet_entries"."reason" = 'payment')),
+	CONSTRAINT "wallet_never_overdrawn" CHECK ("wallet_entries"."balance_after_minor" >= 0)
+);
+--> statement-breakpoint
 CREATE TABLE "deadlines" (
 	"kind" text NOT NULL,
 	"subject_id" uuid NOT NULL,
@@ -110,8 +189,11 @@ CREATE TABLE "deadlines" (
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "decisions" ADD CONSTRAINT "decisions_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "points_balances" ADD CONSTRAINT "points_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sellers" ADD CONSTRAINT "sellers_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_balances" ADD CONSTRAINT "wallet_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "addresses_one_default" ON "addresses" USING btree ("user_id") WHERE "addresses"."is_default";--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
@@ -120,6 +202,12 @@ CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("e
 CREATE INDEX "sign_in_counters_expires_at_index" ON "sign_in_counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "decisions_at_id_index" ON "decisions" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "decisions_subject_id_index" ON "decisions" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "refunds_user_id_created_at_id_index" ON "refunds" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "refunds_seller_id_paid_at_index" ON "refunds" USING btree ("seller_id","paid_at");--> statement-breakpoint
+CREATE INDEX "refunds_created_at_id_index" ON "refunds" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "refunds_queue" ON "refunds" USING btree ("created_at","id") WHERE "refunds"."status" in ('requested', 'approved');--> statement-breakpoint
+CREATE UNIQUE INDEX "refunds_one_open_request" ON "refunds" USING btree ("order_id") WHERE "refunds"."status" = 'requested';--> statement-breakpoint
 CREATE UNIQUE INDEX "sellers_owner_id_index" ON "sellers" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sellers_ranking" ON "sellers" USING btree ("country",(tier = 'gold'),"rating","id") WHERE status = 'verified';--> statement-breakpoint
 CREATE INDEX "sellers_status_applied_at_id_index" ON "sellers" USING btree ("status","applied_at","id");--> statement-breakpoint

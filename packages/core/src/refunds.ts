@@ -1,8 +1,27 @@
+import { countries, type CountryCode } from './countries';
+
 export const refundStatuses = ['requested', 'approved', 'rejected', 'paid'] as const;
 export type RefundStatus = (typeof refundStatuses)[number];
 
 export const refundDestinations = ['wallet', 'original'] as const;
 export type RefundDestination = (typeof refundDestinations)[number];
+
+/** The way the money really travels. */
+export const refundChannels = ['wallet', 'card', 'transfer'] as const;
+export type RefundChannel = (typeof refundChannels)[number];
+
+/**
+ * Why a refund exists. The two transfer causes are cancelled orders whose transfer the seller had
+ * confirmed, or that the shopper says was sent.
+ */
+export const refundCauses = [
+  'request',
+  'cancellation',
+  'late_payment',
+  'cancelled_transfer',
+  'claimed_transfer',
+] as const;
+export type RefundCause = (typeof refundCauses)[number];
 
 /** Goods can be refunded for this long after delivery. */
 export const refundWindowDays = 14;
@@ -32,4 +51,15 @@ export function refundDeadline(order: RefundableOrder): Date | null {
 export function canRequestRefund(order: RefundableOrder, now: Date): boolean {
   const deadline = refundDeadline(order);
   return deadline !== null && now <= deadline && order.refundedMinor < order.paidMinor;
+}
+
+/** Cash, wallet money and cards whose provider cannot refund all come back to the wallet. */
+export function refundChannel(
+  order: { paymentMethod: string; country: CountryCode },
+  to: RefundDestination,
+): RefundChannel {
+  if (to === 'wallet') return 'wallet';
+  if (order.paymentMethod === 'instant_transfer') return 'transfer';
+  const toCard = order.paymentMethod === 'card' && countries[order.country].card.refundsToCard;
+  return toCard ? 'card' : 'wallet';
 }

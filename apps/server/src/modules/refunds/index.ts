@@ -1,0 +1,14 @@
+export {
+  closeOpenRefund,
+  findRefund,
+  grantRefund,
+  hasOpenRefund,
+  markRefundPaid,
+  noteRefundFailure,
+  openRequest,
+  queueTransferCase,
+  recordPayout,
+  recordVerdict,
+  refundsOfOrder,
+} from './lifecycle';
+export { refunds, type Refund } from './tables';

@@ -1,0 +1,2 @@
+export { payFromWallet, refundToWallet, topUpWallet, walletBalance } from './ledger';
+export { walletBalances, walletEntries } from './tables';
