@@ -60,6 +60,75 @@ CREATE TABLE "decisions" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "services" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"country" text NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"type" text NOT NULL,
+	"duration_min" integer NOT NULL,
+	"price_minor" bigint NOT NULL,
+	"capacity" integer NOT NULL,
+	"hours" jsonb NOT NULL,
+	"closed_dates" jsonb NOT NULL,
+	"at_home" boolean NOT NULL,
+	"photos" text[] NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "services_positive" CHECK ("services"."price_minor" > 0 and "services"."capacity" > 0 and "services"."duration_min" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "slots" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"service_id" uuid NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"booked" integer NOT NULL,
+	"capacity" integer NOT NULL,
+	CONSTRAINT "slots_within_capacity" CHECK ("slots"."booked" between 0 and "slots"."capacity")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"country" text NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"venue" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"photos" text[] NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"cancelled_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_types" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"name" text NOT NULL,
+	"price_minor" bigint NOT NULL,
+	"quantity" integer NOT NULL,
+	"sold" integer DEFAULT 0 NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "ticket_types_never_oversold" CHECK ("ticket_types"."sold" between 0 and "ticket_types"."quantity"),
+	CONSTRAINT "ticket_types_price_positive" CHECK ("ticket_types"."price_minor" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"shopper_id" uuid NOT NULL,
+	"ticket_type_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"used_at" timestamp (3) with time zone,
+	"voided_at" timestamp (3) with time zone,
+	CONSTRAINT "tickets_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "points_balances" (
 	"user_id" uuid NOT NULL,
 	"country" text NOT NULL,
@@ -189,6 +258,12 @@ CREATE TABLE "deadlines" (
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "decisions" ADD CONSTRAINT "decisions_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_shopper_id_users_id_fk" FOREIGN KEY ("shopper_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points_balances" ADD CONSTRAINT "points_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sellers" ADD CONSTRAINT "sellers_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -202,6 +277,16 @@ CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("e
 CREATE INDEX "sign_in_counters_expires_at_index" ON "sign_in_counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "decisions_at_id_index" ON "decisions" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "decisions_subject_id_index" ON "decisions" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "services_country_created_at_id_index" ON "services" USING btree ("country","created_at","id");--> statement-breakpoint
+CREATE INDEX "services_country_type_created_at_id_index" ON "services" USING btree ("country","type","created_at","id");--> statement-breakpoint
+CREATE INDEX "services_seller_id_created_at_id_index" ON "services" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "slots_service_id_start_index" ON "slots" USING btree ("service_id","start");--> statement-breakpoint
+CREATE INDEX "events_country_starts_at_id_index" ON "events" USING btree ("country","starts_at","id");--> statement-breakpoint
+CREATE INDEX "events_seller_id_starts_at_id_index" ON "events" USING btree ("seller_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "ticket_types_event_id_index" ON "ticket_types" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "tickets_order_id_index" ON "tickets" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "tickets_shopper_id_issued_at_id_index" ON "tickets" USING btree ("shopper_id","issued_at","id");--> statement-breakpoint
+CREATE INDEX "tickets_ticket_type_id_index" ON "tickets" USING btree ("ticket_type_id");--> statement-breakpoint
 CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "refunds_user_id_created_at_id_index" ON "refunds" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "refunds_seller_id_paid_at_index" ON "refunds" USING btree ("seller_id","paid_at");--> statement-breakpoint

@@ -32,6 +32,8 @@ export const serviceLimits = {
   capacity: 1_000,
   closedDates: 366,
   calendarDays: 31,
+  firstDay: '2000-01-01',
+  lastDay: '2198-12-31',
 } as const;
 
 export interface Timetable {

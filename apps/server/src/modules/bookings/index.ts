@@ -1,0 +1,1 @@
+export { readBookingLine, releaseSlot, reserveSlot, type BookingLine } from './reservations';
