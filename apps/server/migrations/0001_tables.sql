@@ -183,6 +183,23 @@ CREATE TABLE "refunds" (
 	CONSTRAINT "refunds_amount_positive" CHECK ("refunds"."amount_minor" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"order_item_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"product_id" uuid,
+	"country" text NOT NULL,
+	"rating" smallint NOT NULL,
+	"text" text NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	CONSTRAINT "reviews_one_per_item" UNIQUE("order_item_id"),
+	CONSTRAINT "reviews_rating_in_range" CHECK ("reviews"."rating" between 1 and 5)
+);
+--> statement-breakpoint
 CREATE TABLE "sellers" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -266,6 +283,7 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_shopper_id_users_id_fk" FOREIGN KE
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points_balances" ADD CONSTRAINT "points_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sellers" ADD CONSTRAINT "sellers_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_balances" ADD CONSTRAINT "wallet_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -293,6 +311,10 @@ CREATE INDEX "refunds_seller_id_paid_at_index" ON "refunds" USING btree ("seller
 CREATE INDEX "refunds_created_at_id_index" ON "refunds" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "refunds_queue" ON "refunds" USING btree ("created_at","id") WHERE "refunds"."status" in ('requested', 'approved');--> statement-breakpoint
 CREATE UNIQUE INDEX "refunds_one_open_request" ON "refunds" USING btree ("order_id") WHERE "refunds"."status" = 'requested';--> statement-breakpoint
+CREATE INDEX "reviews_order_id_index" ON "reviews" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "reviews_user_id_created_at_id_index" ON "reviews" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_product_id_created_at_id_rating_index" ON "reviews" USING btree ("product_id","created_at","id","rating");--> statement-breakpoint
+CREATE INDEX "reviews_seller_id_created_at_id_rating_index" ON "reviews" USING btree ("seller_id","created_at","id","rating");--> statement-breakpoint
 CREATE UNIQUE INDEX "sellers_owner_id_index" ON "sellers" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sellers_ranking" ON "sellers" USING btree ("country",(tier = 'gold'),"rating","id") WHERE status = 'verified';--> statement-breakpoint
 CREATE INDEX "sellers_status_applied_at_id_index" ON "sellers" USING btree ("status","applied_at","id");--> statement-breakpoint

@@ -1,0 +1,2 @@
+export { reviewsOfOrder } from './lists';
+export { reviews } from './tables';
