@@ -1,0 +1,9 @@
+export {
+  checkouts,
+  isUnfinished,
+  orderItems,
+  orders,
+  type CheckoutRow,
+  type OrderItemRow,
+  type OrderRow,
+} from './tables';
