@@ -129,6 +129,118 @@ CREATE TABLE "tickets" (
 	CONSTRAINT "tickets_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "checkouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"shopper_id" uuid NOT NULL,
+	"country" text NOT NULL,
+	"idempotency_key" text,
+	"request_hash" text,
+	"top_up_minor" bigint,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"product_id" uuid,
+	"slot_id" uuid,
+	"ticket_type_id" uuid,
+	"title_snapshot" text NOT NULL,
+	"photo" text,
+	"unit_price_minor" bigint NOT NULL,
+	"qty" integer NOT NULL,
+	CONSTRAINT "order_items_qty_positive" CHECK (qty > 0),
+	CONSTRAINT "order_items_one_listing" CHECK (num_nonnulls(product_id, slot_id, ticket_type_id) = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"reference" text NOT NULL,
+	"checkout_id" uuid NOT NULL,
+	"shopper_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"seller_owner_id" uuid NOT NULL,
+	"seller_name" text NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"history" jsonb NOT NULL,
+	"service_id" uuid,
+	"event_id" uuid,
+	"address_id" uuid,
+	"address" jsonb,
+	"note" text,
+	"country" text NOT NULL,
+	"currency" text NOT NULL,
+	"payment_method" text NOT NULL,
+	"payment_status" text NOT NULL,
+	"subtotal_minor" bigint NOT NULL,
+	"delivery_fee_minor" bigint NOT NULL,
+	"discount_minor" bigint NOT NULL,
+	"rounding_minor" bigint DEFAULT 0 NOT NULL,
+	"total_minor" bigint NOT NULL,
+	"paid_minor" bigint DEFAULT 0 NOT NULL,
+	"refunded_minor" bigint DEFAULT 0 NOT NULL,
+	"card_payment_id" uuid,
+	"transfer_alias" text,
+	"points_used" bigint DEFAULT 0 NOT NULL,
+	"points_earned" bigint DEFAULT 0 NOT NULL,
+	"points_returned" bigint DEFAULT 0 NOT NULL,
+	"points_reversed" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"placed_at" timestamp (3) with time zone,
+	"transfer_sent_at" timestamp (3) with time zone,
+	"starts_at" timestamp (3) with time zone,
+	"ends_at" timestamp (3) with time zone,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"eta" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone,
+	"cancel_cause" text,
+	"cancel_reason" text,
+	CONSTRAINT "orders_total_positive" CHECK (total_minor > 0),
+	CONSTRAINT "orders_paid_in_full_or_not" CHECK (paid_minor in (0, total_minor)),
+	CONSTRAINT "orders_refunds_within_payment" CHECK (refunded_minor between 0 and paid_minor),
+	CONSTRAINT "orders_returns_within_points" CHECK (points_returned between 0 and points_used),
+	CONSTRAINT "orders_reversals_within_points" CHECK (points_reversed between 0 and points_earned)
+);
+--> statement-breakpoint
+CREATE TABLE "card_payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"checkout_id" uuid NOT NULL,
+	"country" text NOT NULL,
+	"provider" text NOT NULL,
+	"reference" text NOT NULL,
+	"url" text NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"shares" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"detail" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "card_refunds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"status" text NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	"failure" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "card_refunds_positive" CHECK (amount_minor > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "statement_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"country" text NOT NULL,
+	"line" text NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "points_balances" (
 	"user_id" uuid NOT NULL,
 	"country" text NOT NULL,
@@ -231,6 +343,13 @@ CREATE TABLE "sellers" (
 	CONSTRAINT "sellers_fee_not_negative" CHECK ("sellers"."delivery_fee_minor" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "courier_pings" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "uploads" (
 	"path" text PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -281,10 +400,20 @@ ALTER TABLE "events" ADD CONSTRAINT "events_seller_id_sellers_id_fk" FOREIGN KEY
 ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_shopper_id_users_id_fk" FOREIGN KEY ("shopper_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_shopper_id_users_id_fk" FOREIGN KEY ("shopper_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_items" ADD CONSTRAINT "order_items_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_checkout_id_checkouts_id_fk" FOREIGN KEY ("checkout_id") REFERENCES "public"."checkouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_shopper_id_users_id_fk" FOREIGN KEY ("shopper_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_payments" ADD CONSTRAINT "card_payments_checkout_id_checkouts_id_fk" FOREIGN KEY ("checkout_id") REFERENCES "public"."checkouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_refunds" ADD CONSTRAINT "card_refunds_payment_id_card_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."card_payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_refunds" ADD CONSTRAINT "card_refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statement_entries" ADD CONSTRAINT "statement_entries_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points_balances" ADD CONSTRAINT "points_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sellers" ADD CONSTRAINT "sellers_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courier_pings" ADD CONSTRAINT "courier_pings_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_balances" ADD CONSTRAINT "wallet_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
@@ -305,6 +434,23 @@ CREATE INDEX "ticket_types_event_id_index" ON "ticket_types" USING btree ("event
 CREATE INDEX "tickets_order_id_index" ON "tickets" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "tickets_shopper_id_issued_at_id_index" ON "tickets" USING btree ("shopper_id","issued_at","id");--> statement-breakpoint
 CREATE INDEX "tickets_ticket_type_id_index" ON "tickets" USING btree ("ticket_type_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "checkouts_shopper_id_idempotency_key_index" ON "checkouts" USING btree ("shopper_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "order_items_order_id_index" ON "order_items" USING btree ("order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_reference_index" ON "orders" USING btree ("reference");--> statement-breakpoint
+CREATE INDEX "orders_checkout_id_index" ON "orders" USING btree ("checkout_id");--> statement-breakpoint
+CREATE INDEX "orders_shopper_id_created_at_id_index" ON "orders" USING btree ("shopper_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_seller_id_created_at_id_index" ON "orders" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_unfinished_by_shopper" ON "orders" USING btree ("shopper_id","created_at","id") WHERE status not in ('completed', 'cancelled', 'rejected');--> statement-breakpoint
+CREATE INDEX "orders_active_by_seller" ON "orders" USING btree ("seller_id","created_at","id") WHERE status in ('pending_payment', 'placed', 'accepted', 'ready', 'out_for_delivery');--> statement-breakpoint
+CREATE INDEX "orders_under_way" ON "orders" USING btree ("due_at","id") WHERE status in ('accepted', 'ready', 'out_for_delivery');--> statement-breakpoint
+CREATE INDEX "orders_bookings" ON "orders" USING btree ("seller_id","starts_at","id") WHERE kind = 'booking';--> statement-breakpoint
+CREATE INDEX "orders_by_event" ON "orders" USING btree ("event_id") WHERE event_id is not null;--> statement-breakpoint
+CREATE INDEX "card_payments_checkout_id_index" ON "card_payments" USING btree ("checkout_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "card_payments_one_payable" ON "card_payments" USING btree ("checkout_id") WHERE status in ('open', 'processing');--> statement-breakpoint
+CREATE INDEX "card_payments_wrong_amount" ON "card_payments" USING btree ("created_at","id") WHERE status = 'wrong_amount';--> statement-breakpoint
+CREATE INDEX "card_refunds_failing" ON "card_refunds" USING btree ("created_at","id") WHERE status in ('owed', 'sent');--> statement-breakpoint
+CREATE INDEX "statement_entries_seller_id_at_index" ON "statement_entries" USING btree ("seller_id","at");--> statement-breakpoint
+CREATE INDEX "statement_entries_country_at_index" ON "statement_entries" USING btree ("country","at");--> statement-breakpoint
 CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "refunds_user_id_created_at_id_index" ON "refunds" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "refunds_seller_id_paid_at_index" ON "refunds" USING btree ("seller_id","paid_at");--> statement-breakpoint

@@ -1,7 +1,6 @@
 import { countries, type CountryCode } from './countries';
 import { paymentMethods, type PaymentMethod } from './orders';
 import { priceBasket, sumOf, type Basket, type BasketGroup } from './pricing';
-import type { RefundDestination } from './refunds';
 
 /** Why a method cannot pay for a checkout. */
 export const methodObstacles = [
@@ -59,17 +58,4 @@ export function methodOptions(basket: Basket, points: number): MethodOption[] {
     const { orders } = priceBasket(basket, { paymentMethod: method, points });
     return { method, obstacle: obstacleTo(method, basket, orders) };
   });
-}
-
-export type RefundChannel = 'wallet' | 'card' | 'transfer';
-
-/** How money really goes back. Cash, and a card whose provider cannot refund, go to the wallet. */
-export function refundChannel(
-  order: { paymentMethod: PaymentMethod; country: CountryCode },
-  to: RefundDestination,
-): RefundChannel {
-  if (to === 'wallet') return 'wallet';
-  if (order.paymentMethod === 'instant_transfer') return 'transfer';
-  const toCard = order.paymentMethod === 'card' && countries[order.country].card.refundsToCard;
-  return toCard ? 'card' : 'wallet';
 }
