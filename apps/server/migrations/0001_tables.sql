@@ -74,6 +74,7 @@ CREATE TABLE "services" (
 	"closed_dates" jsonb NOT NULL,
 	"at_home" boolean NOT NULL,
 	"photos" text[] NOT NULL,
+	"search_text" text NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "services_positive" CHECK ("services"."price_minor" > 0 and "services"."capacity" > 0 and "services"."duration_min" > 0)
@@ -100,6 +101,7 @@ CREATE TABLE "events" (
 	"lng" double precision NOT NULL,
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"photos" text[] NOT NULL,
+	"search_text" text NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"cancelled_at" timestamp (3) with time zone
 );
@@ -398,6 +400,7 @@ ALTER TABLE "services" ADD CONSTRAINT "services_seller_id_sellers_id_fk" FOREIGN
 ALTER TABLE "slots" ADD CONSTRAINT "slots_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_shopper_id_users_id_fk" FOREIGN KEY ("shopper_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_shopper_id_users_id_fk" FOREIGN KEY ("shopper_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -427,6 +430,7 @@ CREATE INDEX "decisions_subject_id_index" ON "decisions" USING btree ("subject_i
 CREATE INDEX "services_country_created_at_id_index" ON "services" USING btree ("country","created_at","id");--> statement-breakpoint
 CREATE INDEX "services_country_type_created_at_id_index" ON "services" USING btree ("country","type","created_at","id");--> statement-breakpoint
 CREATE INDEX "services_seller_id_created_at_id_index" ON "services" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "services_search_text_index" ON "services" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "slots_service_id_start_index" ON "slots" USING btree ("service_id","start");--> statement-breakpoint
 CREATE INDEX "events_country_starts_at_id_index" ON "events" USING btree ("country","starts_at","id");--> statement-breakpoint
 CREATE INDEX "events_seller_id_starts_at_id_index" ON "events" USING btree ("seller_id","starts_at","id");--> statement-breakpoint

@@ -8,16 +8,6 @@ import {
   type Day,
 } from './zoned-time';
 
-export const serviceTypes = [
-  'salon',
-  'car_wash',
-  'cleaning',
-  'laundry',
-  'repair',
-  'other',
-] as const;
-export type ServiceType = (typeof serviceTypes)[number];
-
 /** In the order of the week in all three countries. */
 export const weekdays = ['sat', 'sun', 'mon', 'tue', 'wed', 'thu', 'fri'] as const;
 export type Weekday = (typeof weekdays)[number];

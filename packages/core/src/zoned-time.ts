@@ -27,7 +27,7 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
  * What the zone's clocks read at an instant, as if that reading were UTC. It is taken from
  * formatted text because Hermes has no `formatToParts` on iOS.
  */
-function reading(instantMs: number, timeZone: string): number {
+export function clockReading(instantMs: number, timeZone: string): number {
   const numbers = formatterFor(timeZone).format(instantMs).match(/\d+/g) ?? [];
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = numbers.map(Number);
   return Date.UTC(year, month - 1, day, hour % 24, minute);
@@ -43,7 +43,7 @@ export function shiftDay(day: Day, days: number): Day {
 
 /** The day, and the minutes since its midnight, that a zone's clocks show at an instant. */
 export function wallClock(instant: Date, timeZone: string): { day: Day; minutes: number } {
-  const shown = reading(instant.getTime(), timeZone);
+  const shown = clockReading(instant.getTime(), timeZone);
   return { day: toDay(shown), minutes: (shown % dayMs) / minuteMs };
 }
 
@@ -53,9 +53,11 @@ export function wallClock(instant: Date, timeZone: string): { day: Day; minutes:
  */
 export function instantAt(day: Day, minutes: number, timeZone: string): Date {
   const wanted = Date.parse(day) + minutes * minuteMs;
-  const offsetsAround = [wanted - dayMs, wanted + dayMs].map((at) => reading(at, timeZone) - at);
+  const offsetsAround = [wanted - dayMs, wanted + dayMs].map(
+    (at) => clockReading(at, timeZone) - at,
+  );
   let instant = wanted - Math.max(...offsetsAround);
-  while (reading(instant, timeZone) < wanted) instant += minuteMs;
+  while (clockReading(instant, timeZone) < wanted) instant += minuteMs;
   return new Date(instant);
 }
 

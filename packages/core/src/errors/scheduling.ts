@@ -12,6 +12,7 @@ export const schedulingErrors = {
     ar: 'بدأت هذه الفعالية بالفعل',
     en: 'This event has already started',
   },
+  event_over: { status: 409, ar: 'انتهت هذه الفعالية', en: 'This event is over' },
   event_cancelled: { status: 409, ar: 'أُلغيت هذه الفعالية', en: 'This event was cancelled' },
   event_has_sales: {
     status: 409,

@@ -1,4 +1,5 @@
-import { serviceTypes, type WeeklyHours } from '@city-market/core/slots';
+import { serviceTypes } from '@city-market/core/service-types';
+import type { WeeklyHours } from '@city-market/core/slots';
 import type { Day } from '@city-market/core/zoned-time';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
@@ -23,6 +24,7 @@ export const services = pgTable(
     closedDates: jsonb().$type<Day[]>().notNull(),
     atHome: boolean().notNull(),
     photos: text().array().notNull(),
+    searchText: text().notNull(),
     active: boolean().notNull().default(true),
     createdAt: column.instant().notNull(),
   },
@@ -30,6 +32,7 @@ export const services = pgTable(
     index().on(table.country, table.createdAt, table.id),
     index().on(table.country, table.type, table.createdAt, table.id),
     index().on(table.sellerId, table.createdAt, table.id),
+    index().using('gin', table.searchText.op('gin_trgm_ops')),
     check(
       'services_positive',
       sql`${table.priceMinor} > 0 and ${table.capacity} > 0 and ${table.durationMin} > 0`,

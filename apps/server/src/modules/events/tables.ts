@@ -11,6 +11,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { column } from '../../platform/database/columns';
 import { users } from '../accounts/tables';
+import { orders } from '../orders/tables';
 import { sellers } from '../sellers/tables';
 
 export const events = pgTable(
@@ -28,6 +29,7 @@ export const events = pgTable(
     lng: doublePrecision().notNull(),
     startsAt: column.instant().notNull(),
     photos: text().array().notNull(),
+    searchText: text().notNull(),
     active: boolean().notNull().default(true),
     cancelledAt: column.instant(),
   },
@@ -64,7 +66,9 @@ export const tickets = pgTable(
   'tickets',
   {
     id: column.id(),
-    orderId: uuid().notNull(),
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
     shopperId: uuid()
       .notNull()
       .references(() => users.id),
