@@ -1,9 +1,9 @@
 import type { Language } from '@city-market/core/language';
+import { formatNumber } from '@city-market/core/numbers';
 import { I18n, useMakePlural as pluralRule } from 'i18n-js';
 import { ar } from 'make-plural';
 import { isolateForeign } from './bidi';
 import type { Message, MessageArguments, Messages } from './define';
-import { formatNumber } from './numbers';
 
 export type Translate<Table extends Messages> = <Key extends keyof Table>(
   key: Key,

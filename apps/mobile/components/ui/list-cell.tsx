@@ -1,0 +1,2 @@
+/** On a phone FlashList's own cells mirror by themselves. */
+export const ListCell = undefined;
