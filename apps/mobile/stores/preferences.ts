@@ -37,9 +37,13 @@ export const usePreferences = create<Preferences>()(
   }),
 );
 
-/** Resolves once the choice is on disk, which must come before a restart to change direction. */
-export async function setLanguage(language: Language): Promise<void> {
-  await usePreferences.setState({ language });
+/** Resolves once every choice is on disk. */
+export async function savePreferences(): Promise<void> {
+  await usePreferences.setState({});
+}
+
+export function setLanguage(language: Language): void {
+  usePreferences.setState({ language });
 }
 
 export function setCountry(country: CountryCode): void {

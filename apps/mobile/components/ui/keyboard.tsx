@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -18,7 +22,13 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
-/** Keeps the focused field in sight. It belongs inside `AboveKeyboard`. */
+/** Rises with the keyboard. */
+export function RideKeyboard({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return <KeyboardStickyView offset={{ opened: bottom }}>{children}</KeyboardStickyView>;
+}
+
+/** Keeps the focused field in sight. */
 export function FieldScrollView(props: ScrollViewProps): ReactNode {
   return <KeyboardAwareScrollView bottomOffset={roomUnderField} {...props} />;
 }

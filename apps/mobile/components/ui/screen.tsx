@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { BottomEdgeContext, useBottomRoom } from './bottom-room';
 import { cx } from './cx';
 import { Header, type HeaderProps } from './header';
-import { AboveKeyboard, FieldScrollView } from './keyboard';
+import { AboveKeyboard, FieldScrollView, RideKeyboard } from './keyboard';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 interface ScreenProps extends HeaderProps {
@@ -47,7 +47,8 @@ export function Footer({ children }: { children: ReactNode }): ReactNode {
 
 export function Screen(props: ScreenProps): ReactNode {
   const { title, subtitle, actions, tab, header, footer, scroll = true } = props;
-  const Frame = props.form ? AboveKeyboard : Fragment;
+  const Frame = props.form && !scroll ? AboveKeyboard : Fragment;
+  const FooterFrame = props.form && scroll ? RideKeyboard : Fragment;
   const edge = tab ? 'tabBar' : 'homeBar';
   return (
     <View className="flex-1 bg-page">
@@ -67,7 +68,7 @@ export function Screen(props: ScreenProps): ReactNode {
           )}
         </BottomEdgeContext>
         <BottomEdgeContext value={edge}>
-          {footer ? <Footer>{footer}</Footer> : null}
+          <FooterFrame>{footer ? <Footer>{footer}</Footer> : null}</FooterFrame>
         </BottomEdgeContext>
       </Frame>
     </View>

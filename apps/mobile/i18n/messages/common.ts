@@ -46,6 +46,10 @@ export const commonMessages = defineMessages({
     ar: 'ستظهر هذه الصفحة فور عودة الاتصال.',
   },
   errorTitle: { en: 'That did not work', ar: 'تعذّر إكمال العملية' },
+  crashHint: {
+    en: 'This page could not open. Your cart and orders are safe.',
+    ar: 'تعذّر فتح هذه الصفحة. سلتك وطلباتك محفوظة.',
+  },
   missingTitle: { en: 'Nothing here', ar: 'الصفحة غير موجودة' },
   missingHint: {
     en: 'The link may be wrong, or what it pointed to was removed.',
