@@ -142,7 +142,11 @@ export function pointsStanding(ledgerSum: number): PointsStanding {
   return { balance: Math.max(0, ledgerSum), owed: Math.max(0, -ledgerSum) };
 }
 
-/** The last moment at which deleting a review takes its points back. */
-export function reviewReversibleUntil(writtenAt: Date): Date {
-  return new Date(writtenAt.getTime() + pointsRules.reviewReversalDays * 86_400_000);
+/** The points that deleting a review at this moment takes back. */
+export function pointsLostByDeleting(
+  review: { points: number; createdAt: Date | string },
+  now: Date,
+): number {
+  const ageMs = now.getTime() - new Date(review.createdAt).getTime();
+  return ageMs <= pointsRules.reviewReversalDays * 86_400_000 ? review.points : 0;
 }

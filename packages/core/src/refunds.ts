@@ -1,4 +1,5 @@
 import { countries, type CountryCode } from './countries';
+import type { OrderKind, OrderStatus, PaymentMethod } from './orders';
 
 export const refundStatuses = ['requested', 'approved', 'rejected', 'paid'] as const;
 export type RefundStatus = (typeof refundStatuses)[number];
@@ -27,8 +28,8 @@ export type RefundCause = (typeof refundCauses)[number];
 export const refundWindowDays = 14;
 
 export interface RefundableOrder {
-  kind: 'goods' | 'booking' | 'tickets';
-  status: string;
+  kind: OrderKind;
+  status: OrderStatus;
   paidMinor: number;
   refundedMinor: number;
   deliveredAt: Date | null;
@@ -55,7 +56,7 @@ export function canRequestRefund(order: RefundableOrder, now: Date): boolean {
 
 /** Cash, wallet money and cards whose provider cannot refund all come back to the wallet. */
 export function refundChannel(
-  order: { paymentMethod: string; country: CountryCode },
+  order: { paymentMethod: PaymentMethod; country: CountryCode },
   to: RefundDestination,
 ): RefundChannel {
   if (to === 'wallet') return 'wallet';

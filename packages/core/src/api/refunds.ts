@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
+import { orderKinds, orderStatuses, paymentMethods } from '../orders';
 import { refundCauses, refundChannels, refundDestinations, refundStatuses } from '../refunds';
 import {
   country,
@@ -51,8 +52,9 @@ const queuedRefund = listedRefund.extend({
     email: z.string().nullable(),
   }),
   order: z.object({
-    kind: z.enum(['goods', 'booking', 'tickets']),
-    paymentMethod: z.enum(['cash', 'card', 'instant_transfer', 'wallet']),
+    kind: z.enum(orderKinds),
+    status: z.enum(orderStatuses),
+    paymentMethod: z.enum(paymentMethods),
     totalMinor: z.int(),
     paidMinor: z.int(),
     refundedMinor: z.int(),
@@ -121,7 +123,7 @@ export const refundsContract = {
     access: 'operator',
     summary: 'Records that an approved refund was sent back by instant transfer',
     params: idParams,
-    body: z.object({ note: optionalText(limits.noteLength).optional() }),
+    body: z.object({ note: optionalText(limits.noteLength).optional() }).default({}),
     reply: refund,
   },
 } satisfies Contract;

@@ -46,8 +46,6 @@ export type ListedReview = Wire<typeof listedReview>;
 const reviewInvite = boughtItem.extend({
   orderItemId: id,
   orderId: id,
-  /** What reviewing it would pay. */
-  points: z.int(),
 });
 export type ReviewInvite = Wire<typeof reviewInvite>;
 
@@ -101,14 +99,15 @@ export const reviewsContract = {
   },
   'GET /reviews': {
     access: 'user',
-    summary: 'Your reviews, newest first',
-    query: pageQuery,
+    summary: 'Your reviews, newest first, or only the one with this `id`',
+    query: pageQuery.extend({ id: id.optional() }),
     reply: pageOf(listedReview),
   },
   'GET /reviews/invites': {
     access: 'user',
-    summary: 'Delivered items in your current country that you have not reviewed, newest first',
-    query: pageQuery,
+    summary:
+      'Delivered items whose review would pay points: of one order, or of your current country',
+    query: pageQuery.extend({ orderId: id.optional() }),
     reply: pageOf(reviewInvite),
   },
   'GET /products/:id/reviews': {

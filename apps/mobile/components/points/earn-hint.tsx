@@ -1,0 +1,20 @@
+import { minorPerUnit } from '@city-market/core/countries';
+import type { ReactNode } from 'react';
+import { pointsHintMessages } from '@/i18n/messages/points-hints';
+import { useFormat } from '@/i18n/use-format';
+import { useMessages } from '@/i18n/use-messages';
+import { useCountry } from '@/stores/preferences';
+import { PointsNote } from './points-note';
+
+interface EarnHintProps {
+  points: number;
+  /** Before checkout, where delivery and spent points may still change the total. */
+  estimate?: boolean;
+}
+
+export function EarnHint({ points, estimate }: EarnHintProps): ReactNode {
+  const t = useMessages(pointsHintMessages);
+  const unit = useFormat().money(minorPerUnit(useCountry()));
+  if (points === 0) return <PointsNote title={t('earnsNothing', { unit })} />;
+  return <PointsNote title={t(estimate ? 'earnsAbout' : 'earns', { count: points })} />;
+}

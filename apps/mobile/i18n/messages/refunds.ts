@@ -1,0 +1,75 @@
+import { defineMessages } from '../define';
+
+export const refundMessages = defineMessages({
+  title: { en: 'My Refunds', ar: 'طلبات الاسترداد' },
+  section: { en: 'Refunds', ar: 'الاسترداد' },
+  emptyTitle: { en: 'No refunds', ar: 'لا طلبات استرداد' },
+  emptyHint: {
+    en: 'If something is wrong with an order, open it and ask for a refund within {days} days of delivery.',
+    ar: 'إن وجدت مشكلة في طلب، فافتحه واطلب الاسترداد خلال {days} يومًا من استلامه.',
+  },
+  seeOrders: { en: 'See my orders', ar: 'عرض طلباتي' },
+
+  status_requested: { en: 'Requested', ar: 'قيد المراجعة' },
+  status_approved: { en: 'Approved', ar: 'مقبول' },
+  status_rejected: { en: 'Rejected', ar: 'مرفوض' },
+  status_paid: { en: 'Paid', ar: 'مدفوع' },
+  status_closed: { en: 'Closed', ar: 'مغلق' },
+  progress_requested: { en: 'Our team is looking into it.', ar: 'يراجعه فريقنا الآن.' },
+  progress_closed: {
+    en: 'Closed because the order was cancelled, which settles its payment by itself.',
+    ar: 'أُغلق لأن الطلب أُلغي، وتُسوّى دفعته تلقائيًا.',
+  },
+  progress_approved_card: { en: 'On its way back to the card.', ar: 'في طريقه إلى البطاقة.' },
+  progress_approved_transfer: {
+    en: 'To be sent back by instant transfer.',
+    ar: 'سيُعاد بتحويل فوري.',
+  },
+  progress_paid_wallet: { en: 'Added to the wallet on {date}.', ar: 'أُضيف إلى المحفظة في {date}.' },
+  progress_paid_card: {
+    en: 'Sent to the card on {date}. The bank may take a few days to show it.',
+    ar: 'أُرسل إلى البطاقة في {date}، وقد يستغرق ظهوره لدى البنك بضعة أيام.',
+  },
+  progress_paid_transfer: { en: 'Transferred back on {date}.', ar: 'أُعيد بتحويل في {date}.' },
+  cause_cancellation: { en: 'The order was cancelled', ar: 'أُلغي الطلب' },
+  cause_late_payment: { en: 'The order was paid twice', ar: 'دُفع الطلب مرتين' },
+  cause_cancelled_transfer: {
+    en: 'Cancelled after the seller received the transfer',
+    ar: 'أُلغي الطلب بعد أن استلم البائع التحويل',
+  },
+  cause_claimed_transfer: {
+    en: 'Cancelled with a transfer that the seller had not confirmed',
+    ar: 'أُلغي الطلب وله تحويل لم يؤكّد البائع استلامه',
+  },
+  ofRequested: { en: 'of {amount} requested', ar: 'من أصل {amount}' },
+  ourNote: { en: 'Our reply: {note}', ar: 'ردّنا: {note}' },
+  pointsReturned: { en: '{points} returned', ar: 'أُعيدت {points}' },
+  pointsReversed: { en: '{points} taken back', ar: 'سُحبت {points}' },
+  pointsForgone: { en: 'The order will earn {points} fewer', ar: 'تنقص من مكافأة الطلب {points}' },
+
+  request: { en: 'Request refund', ar: 'طلب استرداد' },
+  until: { en: 'You can ask until {date}.', ar: 'يمكنك الطلب حتى {date}.' },
+  reason: { en: 'What went wrong?', ar: 'ما المشكلة؟' },
+  amount: { en: 'Amount', ar: 'المبلغ' },
+  upTo: { en: 'Up to {amount}', ar: 'حتى {amount}' },
+  destination: { en: 'Refund to', ar: 'الاسترداد إلى' },
+  to_wallet: { en: 'The wallet', ar: 'المحفظة' },
+  to_wallet_hint: { en: 'As soon as it is approved', ar: 'فور الموافقة' },
+  to_card: { en: 'The card that paid', ar: 'البطاقة التي دُفع بها' },
+  to_card_hint: { en: 'May take a few days', ar: 'قد يستغرق بضعة أيام' },
+  to_transfer: { en: 'The account that paid', ar: 'الحساب الذي دُفع منه' },
+  to_transfer_hint: { en: 'By instant transfer', ar: 'بتحويل فوري' },
+  walletOnly: { en: 'This refund goes to the wallet.', ar: 'يُضاف هذا المبلغ إلى المحفظة.' },
+  ifApproved: { en: 'If this amount is approved', ar: 'عند الموافقة على هذا المبلغ' },
+  cancelsOrder: {
+    en: 'The booking or tickets will be cancelled',
+    ar: 'سيُلغى الحجز أو التذاكر',
+  },
+  willReturn: { en: '{points} spent will be returned', ar: 'تُعاد {points} من النقاط المستخدمة' },
+  willReverse: {
+    en: '{points} earned will be taken back',
+    ar: 'تُسحب {points} من النقاط المكتسبة',
+  },
+  send: { en: 'Send request', ar: 'إرسال الطلب' },
+  sent: { en: 'Refund requested', ar: 'أُرسل طلب الاسترداد' },
+});
