@@ -27,7 +27,7 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
  * What the zone's clocks read at an instant, as if that reading were UTC. It is taken from
  * formatted text because Hermes has no `formatToParts` on iOS.
  */
-export function clockReading(instantMs: number, timeZone: string): number {
+function clockReading(instantMs: number, timeZone: string): number {
   const numbers = formatterFor(timeZone).format(instantMs).match(/\d+/g) ?? [];
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = numbers.map(Number);
   return Date.UTC(year, month - 1, day, hour % 24, minute);

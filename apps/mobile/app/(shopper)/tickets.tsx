@@ -1,0 +1,1 @@
+export { TicketList as default } from '@/components/tickets/ticket-list';

@@ -1,0 +1,1 @@
+export { OwnEventList as default } from '@/components/seller-events/own-event-list';

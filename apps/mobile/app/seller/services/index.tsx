@@ -1,0 +1,1 @@
+export { OwnServiceList as default } from '@/components/seller-services/own-service-list';

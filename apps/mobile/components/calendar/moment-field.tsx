@@ -1,0 +1,84 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Field, fieldBox } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
+import { Sheet } from '@/components/ui/sheet';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { useToday } from '@/hooks/today';
+import { commonMessages } from '@/i18n/messages/common';
+import { useFormat } from '@/i18n/use-format';
+import { useMessages } from '@/i18n/use-messages';
+import { useLanguage } from '@/stores/preferences';
+import { useColors, useScheme } from '@/theme/use-theme';
+import type { MomentFieldProps } from './moment-props';
+
+/** The pickers work in UTC, so that the phone's own zone and its clock changes play no part. */
+const timeZoneName = 'UTC';
+
+/** A date or a time, chosen with the platform's own picker. */
+export function MomentField({
+  mode,
+  value,
+  onChange,
+  earliest,
+  accessibilityLabel,
+  ...field
+}: MomentFieldProps): ReactNode {
+  const t = useMessages(commonMessages);
+  const format = useFormat();
+  const today = useToday();
+  const look = { locale: useLanguage(), themeVariant: useScheme(), accentColor: useColors().brand };
+  const [draft, setDraft] = useState<Date>();
+  const isDate = mode === 'date';
+  const current = new Date(isDate ? `${value || today}T12:00Z` : `${today}T${value || '09:00'}Z`);
+  const shown = value ? format[mode](current, timeZoneName) : t('choose');
+  const picker = { mode, timeZoneName, minimumDate: earliest ? new Date(earliest) : undefined };
+
+  function choose(moment: Date): void {
+    setDraft(undefined);
+    onChange(isDate ? moment.toISOString().slice(0, 10) : moment.toISOString().slice(11, 16));
+  }
+
+  function open(): void {
+    if (Platform.OS !== 'android') return setDraft(current);
+    DateTimePickerAndroid.open({
+      ...picker,
+      value: current,
+      onValueChange: (_, moment) => choose(moment),
+    });
+  }
+
+  return (
+    <Field {...field}>
+      <Tappable
+        label={`${accessibilityLabel ?? field.label}: ${shown}`}
+        onPress={open}
+        className={fieldBox(field.error)}
+      >
+        <Text tone={value ? 'ink' : 'muted'} className="flex-1">
+          {shown}
+        </Text>
+        <Icon name={isDate ? 'calendar-outline' : 'time-outline'} tone="muted" />
+      </Tappable>
+      <Sheet
+        open={draft !== undefined}
+        onClose={() => setDraft(undefined)}
+        title={accessibilityLabel ?? field.label}
+        footer={<Button label={t('done')} onPress={() => choose(draft ?? current)} />}
+      >
+        <View className="items-center">
+          <DateTimePicker
+            {...picker}
+            {...look}
+            display={isDate ? 'inline' : 'spinner'}
+            value={draft ?? current}
+            onValueChange={(_, moment) => setDraft(moment)}
+          />
+        </View>
+      </Sheet>
+    </Field>
+  );
+}

@@ -1,0 +1,83 @@
+import type { CityEvent } from '@city-market/core/api/events';
+import { photoOf } from '@city-market/core/photos';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Fact } from '@/components/listings/fact';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Photo } from '@/components/ui/photo';
+import { Price } from '@/components/ui/price';
+import { Text } from '@/components/ui/text';
+import { rememberEvent } from '@/hooks/events';
+import { listingMessages } from '@/i18n/messages/listings';
+import { useFormat } from '@/i18n/use-format';
+import { useMessages } from '@/i18n/use-messages';
+
+function LowestPrice({ event }: { event: CityEvent }): ReactNode {
+  const t = useMessages(listingMessages);
+  const prices = event.ticketTypes
+    .filter((type) => type.remaining > 0)
+    .map((type) => type.priceMinor);
+  if (prices.length === 0) return <Badge label={t('soldOut')} tint="danger" />;
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1.5">
+      {prices.length > 1 && (
+        <Text variant="caption" tone="muted">
+          {t('from')}
+        </Text>
+      )}
+      <Price minor={Math.min(...prices)} currency={event.currency} />
+    </View>
+  );
+}
+
+interface EventCardProps {
+  event: CityEvent & { distanceKm?: number | null };
+  className?: string;
+}
+
+export function EventCard({ event, className }: EventCardProps): ReactNode {
+  const t = useMessages(listingMessages);
+  const format = useFormat();
+  const photo = event.photos[0] ? photoOf(event.photos[0]) : undefined;
+
+  function open(): void {
+    rememberEvent(event);
+    router.push(`/event/${event.id}`);
+  }
+
+  return (
+    <Card flush onPress={open} className={className}>
+      <View>
+        <Photo
+          path={photo?.cardPath}
+          placeholder={photo?.thumbhash}
+          icon="ticket-outline"
+          className="h-32 w-full rounded-t-3xl"
+        />
+        {typeof event.distanceKm === 'number' && (
+          <View className="absolute end-3 top-3">
+            <Badge
+              icon="navigate"
+              tint="brand"
+              label={t('kmAway', { km: Math.max(1, Math.round(event.distanceKm)) })}
+            />
+          </View>
+        )}
+      </View>
+      <View className="gap-1 p-3">
+        <Text variant="caption" tone="brand" bold>
+          {`${format.day(event.startsAt)} · ${format.time(event.startsAt)}`}
+        </Text>
+        <Text bold numberOfLines={2}>
+          {event.title}
+        </Text>
+        <Fact icon="location-outline">{event.venue}</Fact>
+        <View className="flex-row">
+          <LowestPrice event={event} />
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SectionHeading } from '@/components/ui/section-heading';
+
+interface ShelfProps {
+  title: string;
+  all: Href;
+  /** Shown between the heading and the cards. */
+  lead?: ReactNode;
+  children: ReactNode[];
+}
+
+/** A row of cards that scrolls from edge to edge. With no cards it takes no room. */
+export function Shelf({ title, all, lead, children }: ShelfProps): ReactNode {
+  if (children.length === 0) return null;
+  return (
+    <View className="gap-2">
+      <View className="px-4">
+        <SectionHeading title={title} onSeeAll={() => router.push(all)} />
+      </View>
+      {lead}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-3 px-4 pb-2"
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { defineMessages } from '../define';
+
+export const bookingMessages = defineMessages({
+  searchServices: { en: 'Search services', ar: 'ابحث في الخدمات' },
+  noServices: { en: 'No services found', ar: 'لم نجد خدمات' },
+  noServicesHint: {
+    en: 'Try another type or other words, or come back soon.',
+    ar: 'جرّب نوعًا آخر أو كلمات أخرى، أو عُد لاحقًا.',
+  },
+  showAll: { en: 'Show all services', ar: 'عرض كل الخدمات' },
+  service: { en: 'Book a service', ar: 'حجز خدمة' },
+  withdrawn: { en: 'This service is no longer offered.', ar: 'لم تعد هذه الخدمة متاحة.' },
+  atHomeHint: {
+    en: 'They come to you. You choose the address at checkout.',
+    ar: 'تصلك الخدمة إلى مكانك، وتختار العنوان عند إتمام الحجز.',
+  },
+  chooseTime: { en: 'Choose a time', ar: 'اختر موعدك' },
+  localTime: { en: 'Times are local to {country}', ar: 'المواعيد بتوقيت {country}' },
+  day: { en: 'Day', ar: 'اليوم المطلوب' },
+  today: { en: 'Today', ar: 'اليوم' },
+  anotherDate: { en: 'Go to a date', ar: 'انتقل إلى تاريخ' },
+  closed: { en: 'Closed', ar: 'مغلق' },
+  full: { en: 'No slots', ar: 'لا مواعيد' },
+  closedDay: { en: 'Closed on this day', ar: 'مغلق في هذا اليوم' },
+  fullDay: { en: 'No free slots on this day', ar: 'لا مواعيد متاحة في هذا اليوم' },
+  nextFree: { en: 'Next free day: {day}', ar: 'أقرب يوم متاح: {day}' },
+  laterDates: { en: 'See later dates', ar: 'عرض تواريخ لاحقة' },
+  morning: { en: 'Morning', ar: 'صباحًا' },
+  afternoon: { en: 'Afternoon', ar: 'بعد الظهر' },
+  evening: { en: 'Evening', ar: 'مساءً' },
+  afterMidnight: { en: 'After midnight', ar: 'بعد منتصف الليل' },
+  pickAnother: { en: 'These times are still free.', ar: 'هذه المواعيد ما زالت متاحة.' },
+  noTimeYet: { en: 'No time chosen', ar: 'لم تختر موعدًا بعد' },
+  book: { en: 'Book', ar: 'احجز' },
+});
