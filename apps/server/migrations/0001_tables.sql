@@ -90,6 +90,80 @@ CREATE TABLE "slots" (
 	CONSTRAINT "slots_within_capacity" CHECK ("slots"."booked" between 0 and "slots"."capacity")
 );
 --> statement-breakpoint
+CREATE TABLE "favourites" (
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "favourites_user_id_product_id_pk" PRIMARY KEY("user_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "listing_changes" (
+	"price" bigint NOT NULL,
+	"on_sale" boolean NOT NULL,
+	"in_stock" boolean NOT NULL,
+	"country" text NOT NULL,
+	"city" text NOT NULL,
+	"category" text NOT NULL,
+	"subcategory" text,
+	"condition" text NOT NULL,
+	"delta" smallint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listing_counts" (
+	"country" text NOT NULL,
+	"city" text NOT NULL,
+	"shelf" text NOT NULL,
+	"condition" text NOT NULL,
+	"on_sale" boolean NOT NULL,
+	"in_stock" boolean NOT NULL,
+	"lowest" bigint NOT NULL,
+	"highest" bigint NOT NULL,
+	"first_bucket" integer NOT NULL,
+	"running" integer[] NOT NULL,
+	CONSTRAINT "listing_counts_pk" PRIMARY KEY("country","city","shelf","condition","on_sale","in_stock")
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"product_id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"rating_rank" integer NOT NULL,
+	"saving" smallint NOT NULL,
+	"price" bigint NOT NULL,
+	"on_sale" boolean NOT NULL,
+	"in_stock" boolean NOT NULL,
+	"country" text NOT NULL,
+	"city" text NOT NULL,
+	"category" text NOT NULL,
+	"subcategory" text,
+	"condition" text NOT NULL,
+	"title_key" text NOT NULL,
+	"words" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"category" text NOT NULL,
+	"subcategory" text,
+	"condition" text NOT NULL,
+	"price_minor" bigint NOT NULL,
+	"sale_price_minor" bigint,
+	"stock" integer NOT NULL,
+	"photos" text[] NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"rating_hundredths" smallint GENERATED ALWAYS AS (round(rating_sum * 100.0 / greatest(rating_count, 1))) STORED NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"title_key" text NOT NULL,
+	"search_words" text[] NOT NULL,
+	CONSTRAINT "products_price_positive" CHECK ("products"."price_minor" > 0),
+	CONSTRAINT "products_sale_below_price" CHECK ("products"."sale_price_minor" > 0 AND "products"."sale_price_minor" < "products"."price_minor"),
+	CONSTRAINT "products_stock_not_negative" CHECK ("products"."stock" >= 0)
+);
+--> statement-breakpoint
 CREATE TABLE "events" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"seller_id" uuid NOT NULL,
@@ -398,6 +472,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "decisions" ADD CONSTRAINT "decisions_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slots" ADD CONSTRAINT "slots_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -432,6 +509,9 @@ CREATE INDEX "services_country_type_created_at_id_index" ON "services" USING btr
 CREATE INDEX "services_seller_id_created_at_id_index" ON "services" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "services_search_text_index" ON "services" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "slots_service_id_start_index" ON "slots" USING btree ("service_id","start");--> statement-breakpoint
+CREATE INDEX "favourites_user_id_created_at_product_id_index" ON "favourites" USING btree ("user_id","created_at","product_id");--> statement-breakpoint
+CREATE INDEX "listing_counts_country_shelf_index" ON "listing_counts" USING btree ("country","shelf");--> statement-breakpoint
+CREATE INDEX "products_seller_id_id_index" ON "products" USING btree ("seller_id","id");--> statement-breakpoint
 CREATE INDEX "events_country_starts_at_id_index" ON "events" USING btree ("country","starts_at","id");--> statement-breakpoint
 CREATE INDEX "events_seller_id_starts_at_id_index" ON "events" USING btree ("seller_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "ticket_types_event_id_index" ON "ticket_types" USING btree ("event_id");--> statement-breakpoint

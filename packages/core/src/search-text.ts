@@ -32,9 +32,12 @@ export function foldText(text: string): string {
     .replace(easternDigits, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
-/** The folded words of a text. Anything but a letter or a digit separates them. */
+/** The folded words of a text. Anything but a letter, a digit or an apostrophe separates them. */
 export function searchWords(text: string): string[] {
-  const words = foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+  const words =
+    foldText(text)
+      .replace(/['’]/g, '')
+      .match(/[\p{L}\p{N}]+/gu) ?? [];
   return words.map((word) => [...word].slice(0, longestWord).join(''));
 }
 
@@ -45,7 +48,12 @@ export function withoutArticle(word: string): string {
   return word.replace(article, '');
 }
 
-/** A name or title as it is compared: its folded words without articles, each between spaces. */
+/** Runs of letters and runs of digits: `128gb` is `128` and `gb`. */
+export function runsOf(folded: string): string[] {
+  return folded.match(/\p{L}+|\p{N}+/gu) ?? [];
+}
+
+/** A name or title as it is compared: its folded runs without articles, each between spaces. */
 export function searchKey(text: string): string {
-  return ` ${searchWords(text).map(withoutArticle).join(' ')} `;
+  return ` ${searchWords(text).flatMap(runsOf).map(withoutArticle).join(' ')} `;
 }
