@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-type PersonalStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', State]]>>;
+type PersonalStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
 
 const prefix = 'personal:';
 const ownerKey = `${prefix}owner`;
