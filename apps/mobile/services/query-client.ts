@@ -37,3 +37,7 @@ export async function refresh(...roots: string[]): Promise<void> {
 export function isPrivatePage(query: Pick<Query, 'queryKey'>): boolean {
   return !publicRoots.includes(query.queryKey[0]);
 }
+
+export function orderKey(orderId: string): string[] {
+  return ['orders', 'detail', orderId];
+}

@@ -79,11 +79,13 @@ export const savedPagesOptions: Omit<PersistQueryClientOptions, 'queryClient'> =
   },
 };
 
-export async function forgetPrivatePages(): Promise<void> {
+// However a session ends, its pages go in the same instant.
+useSession.subscribe((session, before) => {
+  if (before.token === null || session.token === before.token) return;
+  // Removing a query would leave its data on the screens that are still mounted.
   for (const query of queryClient.getQueryCache().findAll({ predicate: isPrivatePage })) {
-    // Removing a query would leave its data on the screens that are still mounted.
     query.reset();
   }
   // The next save is throttled, and the app could close before it.
-  await AsyncStorage.removeItem(storageKey);
-}
+  void AsyncStorage.removeItem(storageKey);
+});

@@ -3,20 +3,20 @@ import { adoptUser } from '@/hooks/me';
 import { claimPersonalStores, erasePersonalStores } from '@/stores/personal';
 import { setSessionToken } from '@/stores/session';
 import { request } from './api';
-import { forgetPrivatePages } from './saved-pages';
+import { dismissNotifications } from './notifications';
 
 const signOutWaitMs = 2_000;
 
 export async function signIn({ token, user }: { token: string; user: User }): Promise<void> {
-  await Promise.all([claimPersonalStores(user.id), forgetPrivatePages()]);
+  await claimPersonalStores(user.id);
+  const saved = setSessionToken(token);
   adoptUser(user);
-  await setSessionToken(token);
+  await saved;
 }
 
 /** Removes the session, and everything that was its owner's, from this device. */
 export async function forgetSession(): Promise<void> {
-  await setSessionToken(null);
-  await Promise.all([erasePersonalStores(), forgetPrivatePages()]);
+  await Promise.all([setSessionToken(null), erasePersonalStores(), dismissNotifications()]);
 }
 
 export async function signOut(): Promise<void> {

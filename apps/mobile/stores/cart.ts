@@ -64,6 +64,26 @@ export function setCartQuantity(productId: string, qty: number): void {
   );
 }
 
+/** Takes out what was bought, and leaves whatever has been added since. */
+export function takeFromCart(bought: readonly { refId: string; qty: number }[]): void {
+  changeLines((lines) =>
+    lines.map((line) => {
+      const item = bought.find(({ refId }) => refId === line.productId);
+      return item ? { ...line, qty: line.qty - item.qty } : line;
+    }),
+  );
+}
+
+/** Records that the shopper has seen these prices, so that only a later change is pointed out. */
+export function acceptPrices(current: readonly { refId: string; unitPriceMinor: number }[]): void {
+  changeLines((lines) =>
+    lines.map((line) => {
+      const fresh = current.find(({ refId }) => refId === line.productId);
+      return fresh ? { ...line, priceMinor: fresh.unitPriceMinor } : line;
+    }),
+  );
+}
+
 export function clearCart(): void {
   changeLines(() => []);
 }

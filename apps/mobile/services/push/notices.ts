@@ -1,0 +1,69 @@
+import type { Language } from '@city-market/core/language';
+import type { LiveMessage } from '@city-market/core/live';
+import { orderKinds, orderStatuses } from '@city-market/core/orders';
+import { noticeMessages } from '@/i18n/messages/notices';
+import { statusKey, statusMessages } from '@/i18n/messages/order-status';
+import { translator } from '@/i18n/translator';
+
+export interface Notice {
+  /** Tells news of one thing from news of another. */
+  subject: string;
+  title: string;
+  body: string;
+  href: string;
+}
+
+function oneOf<Value extends string>(values: readonly Value[], value: string): Value | undefined {
+  return values.find((known) => known === value);
+}
+
+function orderNotice(message: LiveMessage & { type: 'order' }, language: Language): Notice | null {
+  const kind = oneOf(orderKinds, message.kind);
+  const status = oneOf(orderStatuses, message.status);
+  if (message.ownAction || !kind || !status) return null;
+  const t = translator(noticeMessages, language);
+  const forSeller = message.audience === 'seller';
+  return {
+    subject: message.orderId,
+    title: t('order', { reference: message.reference }),
+    body:
+      forSeller && status === 'placed'
+        ? t('newOrder')
+        : translator(statusMessages, language)(statusKey({ kind, status })),
+    href: forSeller ? `/seller/orders/${message.orderId}` : `/order/${message.orderId}`,
+  };
+}
+
+/** What to tell the user about a message, or null when it only refreshes the screen. */
+export function noticeOf(message: LiveMessage, language: Language): Notice | null {
+  const t = translator(noticeMessages, language);
+  switch (message.type) {
+    case 'order':
+      return orderNotice(message, language);
+    case 'points': {
+      // Spending and reviewing are the user's own doing, and their screens say so.
+      if (message.delta <= 0 || message.reason === 'review') return null;
+      const body = t('pointsAdded', { count: message.delta });
+      return { subject: 'points', title: t('points'), body, href: '/points' };
+    }
+    case 'refund': {
+      const status = oneOf(['approved', 'paid', 'rejected'] as const, message.status);
+      if (!status) return null;
+      const body = t(`refund_${status}`);
+      return { subject: message.refundId, title: t('refund'), body, href: '/refunds' };
+    }
+    case 'support': {
+      if (!message.fromOperator) return null;
+      const href = `/support/${message.threadId}`;
+      return { subject: message.threadId, title: t('support'), body: t('supportReply'), href };
+    }
+    case 'seller': {
+      const status = oneOf(['verified', 'rejected', 'suspended'] as const, message.status);
+      if (!status) return null;
+      const body = t(`seller_${status}`);
+      return { subject: message.sellerId, title: t('business'), body, href: '/seller' };
+    }
+    default:
+      return null;
+  }
+}
