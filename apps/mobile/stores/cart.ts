@@ -44,11 +44,15 @@ function quantityOf(lines: CartLine[], productId: string): number {
   return lines.find((line) => line.productId === productId)?.qty ?? 0;
 }
 
+export function cartQuantity(productId: string): number {
+  return quantityOf(useCart.getState().lines, productId);
+}
+
 /** False when the cart is full. */
 export function addToCart(product: CartProduct, qty = 1): boolean {
   return putCartLine({
     productId: product.id,
-    qty: quantityOf(useCart.getState().lines, product.id) + qty,
+    qty: cartQuantity(product.id) + qty,
     title: product.title,
     photo: product.photos[0] ?? null,
     priceMinor: product.effectivePriceMinor,

@@ -27,7 +27,6 @@ export const orderMessages = defineMessages({
     ar: 'سجّل الدخول لتتابع التوصيل وتعيد طلباتك.',
   },
   order: { en: 'Order', ar: 'تفاصيل الطلب' },
-  openOrder: { en: 'Order {reference} from {seller}', ar: 'الطلب {reference} من {seller}' },
   itemCount: {
     en: { one: '{count} item', other: '{count} items' },
     ar: {
@@ -43,11 +42,13 @@ export const orderMessages = defineMessages({
   reorder: { en: 'Re-order', ar: 'إعادة الطلب' },
   track: { en: 'Track order', ar: 'تتبّع الطلب' },
   viewOrder: { en: 'View order', ar: 'عرض الطلب' },
+  viewOrders: { en: 'View my orders', ar: 'عرض طلباتي' },
+  thanks: { en: 'Thank you', ar: 'شكرًا لك' },
   payNow: { en: 'Pay now', ar: 'ادفع الآن' },
   progress: { en: 'Progress', ar: 'مراحل الطلب' },
   items: { en: 'Items', ar: 'محتويات الطلب' },
   deliverTo: { en: 'Address', ar: 'العنوان' },
-  note: { en: 'Note: {note}', ar: 'ملاحظة: {note}' },
+  note: { en: 'Note for the seller', ar: 'ملاحظة للبائع' },
   callOf: { en: 'Call {name}', ar: 'اتصال: {name}' },
   help: { en: 'Get help with this order', ar: 'مساعدة بخصوص هذا الطلب' },
   seller: { en: 'Seller', ar: 'البائع' },
@@ -80,6 +81,7 @@ export const orderMessages = defineMessages({
   cause_event_cancelled: { en: 'The event was cancelled.', ar: 'أُلغيت الفعالية.' },
   reasonGiven: { en: 'Reason: {reason}', ar: 'السبب: {reason}' },
   expectedBy: { en: 'Expected by {time}', ar: 'الوصول المتوقع {time}' },
+  runningLate: { en: 'Taking longer than usual', ar: 'يستغرق وقتًا أطول من المعتاد' },
 
   courier: { en: 'Courier', ar: 'المندوب' },
   arrivesIn: { en: 'Arrives in {duration}', ar: 'يصل خلال {duration}' },
