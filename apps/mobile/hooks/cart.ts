@@ -11,7 +11,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { request } from '@/services/api';
 import { queryClient } from '@/services/query-client';
-import { cartQuantity, putCartLine, useCart } from '@/stores/cart';
+import { cartQuantity, putCartLine } from '@/stores/cart';
 import { personalStore } from '@/stores/personal';
 import { useCountry } from '@/stores/preferences';
 import { useSignedIn } from '@/stores/session';
@@ -36,13 +36,8 @@ export function usePreview(items: CartItem[]): UseQueryResult<BasketPreview> {
 }
 
 /** Asks about one of each product, so that changing a quantity needs no request. */
-function oneOfEach(productIds: (string | null)[]): CartItem[] {
-  return productIds.flatMap((refId) => (refId ? [{ kind: 'product', refId, qty: 1 }] : []));
-}
-
-export function useCartPreview(): UseQueryResult<BasketPreview> {
-  const lines = useCart((cart) => cart.lines);
-  return usePreview(oneOfEach(lines.map((line) => line.productId)));
+export function oneOfEach(lines: readonly { productId: string | null }[]): CartItem[] {
+  return lines.flatMap(({ productId: refId }) => (refId ? [{ kind: 'product', refId, qty: 1 }] : []));
 }
 
 interface ReorderNote {
@@ -80,7 +75,7 @@ function bringBack(order: Order, item: OrderItem, now: BasketPreview): ReorderNo
 export function useReorder(): UseMutationResult<void, Error, Order> {
   return useMutation({
     mutationFn: async (order) => {
-      const items = oneOfEach(order.items.map((item) => item.productId));
+      const items = oneOfEach(order.items);
       const now = await request('POST /orders/preview', { body: { items } });
       const notes = order.items.flatMap((item) => {
         const change = bringBack(order, item, now);

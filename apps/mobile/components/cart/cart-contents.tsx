@@ -2,14 +2,13 @@ import { priceBasket } from '@city-market/core/pricing';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EarnHint } from '@/components/points/earn-hint';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { cartMessages } from '@/i18n/messages/cart';
 import { commonMessages } from '@/i18n/messages/common';
 import { useMessages } from '@/i18n/use-messages';
 import { useCheckoutAttempt } from '@/services/checkout-attempt';
-import { goToTab } from '@/services/go-to-tab';
 import { CartGroup } from './cart-group';
+import { EmptyCart } from './empty-cart';
 import { ReorderNotes } from './reorder-notes';
 import type { ReviewedCart } from './review-cart';
 
@@ -39,14 +38,7 @@ export function CartContents({ cart, onRecheck }: CartContentsProps): ReactEleme
         <CartGroup key={group.sellerId} group={group} />
       ))}
       {pricing && pricing.totalMinor > 0 && <EarnHint points={pricing.pointsToEarn} estimate />}
-      {cart.groups.length === 0 && (
-        <EmptyState
-          icon="cart-outline"
-          title={t('emptyTitle')}
-          hint={t('emptyHint')}
-          action={{ label: t('browse'), onPress: () => goToTab('/') }}
-        />
-      )}
+      {cart.groups.length === 0 && <EmptyCart />}
     </>
   );
 }

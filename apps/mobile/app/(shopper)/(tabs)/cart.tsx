@@ -5,7 +5,7 @@ import { reviewCart } from '@/components/cart/review-cart';
 import { confirm } from '@/components/ui/confirm';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { useCartPreview } from '@/hooks/cart';
+import { oneOfEach, usePreview } from '@/hooks/cart';
 import { useOnline } from '@/hooks/online';
 import { cartMessages } from '@/i18n/messages/cart';
 import { useMessages } from '@/i18n/use-messages';
@@ -15,7 +15,7 @@ export default function CartScreen(): ReactElement {
   const t = useMessages(cartMessages);
   const online = useOnline();
   const lines = useCart((cart) => cart.lines);
-  const preview = useCartPreview();
+  const preview = usePreview(oneOfEach(lines));
   const cart = reviewCart(lines, preview.data);
   const filled = lines.length > 0;
 
