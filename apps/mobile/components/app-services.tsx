@@ -1,5 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, type ReactNode } from 'react';
+import { TicketKeeper } from '@/components/tickets/ticket-keeper';
 import { useCheckoutRecovery } from '@/hooks/checkout-recovery';
 import { useMe } from '@/hooks/me';
 import { watchNetwork } from '@/services/network';
@@ -34,6 +35,7 @@ export function AppServices({ children }: { children: ReactNode }): ReactNode {
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={savedPagesOptions}>
       <Watchers token={token} />
+      <TicketKeeper />
       {children}
     </PersistQueryClientProvider>
   );

@@ -20,7 +20,6 @@ export const addressMessages = defineMessages({
     ar: 'لن يؤثر ذلك في الطلبات التي أرسلتها من قبل.',
   },
   place: { en: 'On the map', ar: 'الموقع على الخريطة' },
-  removePin: { en: 'Remove the pin', ar: 'إزالة الموقع المحدد' },
   details: { en: 'Details', ar: 'تفاصيل العنوان' },
   line: { en: 'Street, building and floor', ar: 'الشارع والبناية والطابق' },
   lineHint: { en: 'A nearby landmark helps the courier.', ar: 'اذكر مَعلمًا قريبًا ليسهل الوصول إليك.' },

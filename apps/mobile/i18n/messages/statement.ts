@@ -1,0 +1,26 @@
+import { defineMessages } from '../define';
+
+export const statementMessages = defineMessages({
+  title: { en: 'Statement', ar: 'كشف الحساب' },
+  thisMonth: { en: 'This month', ar: 'هذا الشهر' },
+  lastMonth: { en: 'Last month', ar: 'الشهر الماضي' },
+  lastWeek: { en: 'Last 7 days', ar: 'آخر 7 أيام' },
+  from: { en: 'From', ar: 'من' },
+  to: { en: 'To', ar: 'إلى' },
+  country: { en: 'Country', ar: 'البلد' },
+  due_seller: { en: 'Due to you', ar: 'المستحق لك' },
+  due_operator: { en: 'Due to sellers', ar: 'المستحق للبائعين' },
+  dueToOne: { en: 'Due to the seller', ar: 'المستحق للبائع' },
+  owed: { en: 'Owed to the platform', ar: 'المستحق للمنصة' },
+  card: { en: 'Card takings', ar: 'مدفوعات البطاقات' },
+  wallet: { en: 'Wallet takings', ar: 'مدفوعات المحفظة' },
+  points: { en: 'Value of points spent', ar: 'قيمة النقاط المستخدمة' },
+  refunds: { en: 'Refunds the platform paid', ar: 'مبالغ ردّتها المنصة' },
+  direct: { en: 'Paid directly, outside the payout', ar: 'مبالغ دُفعت مباشرة ولا تدخل في المستحق' },
+  cash: { en: 'Cash', ar: 'نقدًا' },
+  transfers: { en: 'Transfers', ar: 'التحويلات' },
+  transferRefunds: { en: 'Transfers returned', ar: 'تحويلات أُعيدت' },
+  bySeller: { en: 'By seller', ar: 'حسب البائع' },
+  noSellers: { en: 'No takings on these days', ar: 'لا مبيعات في هذه الفترة' },
+  noSellersHint: { en: 'Try other dates or another country.', ar: 'جرّب فترة أخرى أو بلدًا آخر.' },
+});
