@@ -37,7 +37,9 @@ export function usePreview(items: CartItem[]): UseQueryResult<BasketPreview> {
 
 /** Asks about one of each product, so that changing a quantity needs no request. */
 export function oneOfEach(lines: readonly { productId: string | null }[]): CartItem[] {
-  return lines.flatMap(({ productId: refId }) => (refId ? [{ kind: 'product', refId, qty: 1 }] : []));
+  return lines.flatMap(({ productId: refId }) =>
+    refId ? [{ kind: 'product', refId, qty: 1 }] : [],
+  );
 }
 
 interface ReorderNote {
@@ -52,8 +54,14 @@ export function dismissReorderNotes(): void {
   useReorderNotes.setState({ notes: [] });
 }
 
-function bringBack(order: Order, item: OrderItem, now: BasketPreview): ReorderNote['change'] | null {
-  const line = now.groups.flatMap(({ lines }) => lines).find(({ refId }) => refId === item.productId);
+function bringBack(
+  order: Order,
+  item: OrderItem,
+  now: BasketPreview,
+): ReorderNote['change'] | null {
+  const line = now.groups
+    .flatMap(({ lines }) => lines)
+    .find(({ refId }) => refId === item.productId);
   if (!line) return 'gone';
   const qty = Math.min(item.qty, line.stock ?? item.qty);
   if (qty === 0) return 'soldOut';

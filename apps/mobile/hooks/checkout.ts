@@ -9,7 +9,7 @@ import { useOnline } from './online';
 
 type Placing = UseMutationResult<CheckoutResult, Error, CheckoutBody>;
 
-export interface PlaceOrder extends Pick<Placing, 'isPending' | 'isSuccess' | 'error'> {
+export interface PlaceOrder extends Pick<Placing, 'isPending' | 'isSuccess' | 'error' | 'reset'> {
   place: (body: CheckoutBody) => void;
   /** Given while an earlier checkout's outcome is unknown, when no other may be sent. */
   replay: (() => void) | null;
@@ -18,11 +18,12 @@ export interface PlaceOrder extends Pick<Placing, 'isPending' | 'isSuccess' | 'e
 export function usePlaceOrder(): PlaceOrder {
   const online = useOnline();
   const attempt = useCheckoutAttempt((state) => state.attempt);
-  const { mutate, isPending, isSuccess, error, variables } = useMutation({
+  const { mutate, isPending, isSuccess, error, reset, variables } = useMutation({
     mutationFn: ({ body }: { body: CheckoutBody; again: boolean }) => submitCheckout(body),
     onSuccess: () => chooseAddress(null),
     // What was refused shows in its place on the screen once the facts have been read again.
-    onError: (failure) => madeNothing(failure) && refresh('preview', 'addresses', 'services', 'events'),
+    onError: (failure) =>
+      madeNothing(failure) && refresh('preview', 'addresses', 'services', 'events'),
   });
 
   function send(body: CheckoutBody, again: boolean): void {
@@ -36,5 +37,5 @@ export function usePlaceOrder(): PlaceOrder {
     if (online) replayByItself();
   }, [online]);
 
-  return { place: (body) => send(body, false), replay, isPending, isSuccess, error };
+  return { place: (body) => send(body, false), replay, isPending, isSuccess, error, reset };
 }

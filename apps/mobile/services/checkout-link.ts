@@ -36,5 +36,9 @@ export function reservedItems(reservation: Reservation): CartItem[] {
   if (reservation.kind === 'booking') {
     return [{ kind: 'service', refId: reservation.serviceId, slotId: reservation.slotId, qty: 1 }];
   }
-  return Object.entries(reservation.quantities).map(([refId, qty]) => ({ kind: 'ticket', refId, qty }));
+  return Object.entries(reservation.quantities).map(([refId, qty]) => ({
+    kind: 'ticket',
+    refId,
+    qty,
+  }));
 }

@@ -27,7 +27,11 @@ export default function OperatorOrdersScreen(): ReactElement {
           options={tabs.map((value) => ({ value, label: t(`tab_${value}`) }))}
         />
       )}
-      {reference || tab === 'stuck' ? <OperatorOrderList reference={reference} /> : <CardProblems />}
+      {reference || tab === 'stuck' ? (
+        <OperatorOrderList reference={reference} />
+      ) : (
+        <CardProblems />
+      )}
     </Screen>
   );
 }

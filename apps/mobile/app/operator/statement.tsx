@@ -41,9 +41,21 @@ export default function OperatorStatementScreen(): ReactElement {
         header={header}
         keyOf={(row) => row.sellerId}
         renderItem={(row) => (
-          <FiguresCard figures={row} country={country} dueLabel={t('dueToOne')} sellerName={row.sellerName} />
+          <FiguresCard
+            figures={row}
+            country={country}
+            dueLabel={t('dueToOne')}
+            sellerName={row.sellerName}
+          />
         )}
-        empty={<EmptyState compact icon="receipt-outline" title={t('noSellers')} hint={t('noSellersHint')} />}
+        empty={
+          <EmptyState
+            compact
+            icon="receipt-outline"
+            title={t('noSellers')}
+            hint={t('noSellersHint')}
+          />
+        }
       />
     </Screen>
   );

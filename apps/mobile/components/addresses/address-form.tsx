@@ -12,7 +12,12 @@ import { useRules } from '@/components/ui/form/rules';
 import { useForm } from '@/components/ui/form/use-form';
 import { goBack } from '@/components/ui/go-back';
 import { Screen } from '@/components/ui/screen';
-import { chooseAddress, useAddAddress, useChangeAddress, useDeliveryAddresses } from '@/hooks/addresses';
+import {
+  chooseAddress,
+  useAddAddress,
+  useChangeAddress,
+  useDeliveryAddresses,
+} from '@/hooks/addresses';
 import { useMe } from '@/hooks/me';
 import { addressMessages } from '@/i18n/messages/addresses';
 import { useMessages } from '@/i18n/use-messages';
@@ -89,7 +94,12 @@ export function AddressForm({ address, forCheckout }: AddressFormProps): ReactEl
             label={t('city')}
             options={[...cityNames].map((value) => ({ value, label: cityName(value, language) }))}
           />
-          <FormText name="line" label={t('line')} hint={t('lineHint')} autoComplete="street-address" />
+          <FormText
+            name="line"
+            label={t('line')}
+            hint={t('lineHint')}
+            autoComplete="street-address"
+          />
           <FormPhone name="phone" label={t('phone')} country={country} />
           <FormText name="label" label={t('label')} />
           <ChipRow wrap>

@@ -18,7 +18,10 @@ export function LineNotice({ line }: { line: ReviewedLine }): ReactElement | nul
     const stock = line.fresh?.stock ?? 0;
     const label = problem === 'short' ? t('takeWhatIsLeft', { stock }) : common('remove');
     return (
-      <Notice tint="danger" action={{ label, onPress: () => setCartQuantity(line.productId, stock) }}>
+      <Notice
+        tint="danger"
+        action={{ label, onPress: () => setCartQuantity(line.productId, stock) }}
+      >
         {problem === 'short' ? t('short', { stock }) : t(problem)}
       </Notice>
     );

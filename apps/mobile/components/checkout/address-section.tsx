@@ -25,7 +25,12 @@ function AddressSheet({ open, onClose }: { open: boolean; onClose: () => void })
     action();
   };
   const footer = (
-    <Button variant="secondary" icon="add" label={t('add')} onPress={closeAnd(addAddressForCheckout)} />
+    <Button
+      variant="secondary"
+      icon="add"
+      label={t('add')}
+      onPress={closeAnd(addAddressForCheckout)}
+    />
   );
   return (
     <Sheet open={open} onClose={onClose} title={t('title')} footer={footer}>
@@ -62,7 +67,9 @@ export function AddressSection({ forService }: { forService: boolean }): ReactEl
   return (
     <CardSection icon="location" title={t(forService ? 'serviceAt' : 'deliverTo')} action={change}>
       <QueryState query={addresses} skeleton={<Skeleton className="h-16 rounded-xl" />}>
-        {() => (chosen ? <AddressText address={chosen} /> : <Text tone="muted">{t('noAddress')}</Text>)}
+        {() =>
+          chosen ? <AddressText address={chosen} /> : <Text tone="muted">{t('noAddress')}</Text>
+        }
       </QueryState>
       <AddressSheet open={choosing} onClose={() => setChoosing(false)} />
     </CardSection>

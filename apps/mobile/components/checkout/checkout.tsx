@@ -37,9 +37,11 @@ export function Checkout({ reservation }: { reservation: Reservation | null }): 
 
   const cart = reviewCart(reservation ? [] : lines, preview.data);
   const basket = reservation ? preview.data : cart.basket;
-  const items = reserved ?? lines.map(({ productId, qty }) => ({ kind: 'product' as const, refId: productId, qty }));
+  const items =
+    reserved ??
+    lines.map(({ productId, qty }) => ({ kind: 'product' as const, refId: productId, qty }));
   const loss = [order.error, preview.error].find(isReservationLost);
-  const refusal = reservation && loss && <ReservationRefusal reservation={reservation} error={loss} />;
+
   const screen = (content: ReactNode, footer?: ReactNode): ReactElement => (
     <Screen form title={t('title')} footer={footer}>
       {content}
@@ -47,13 +49,18 @@ export function Checkout({ reservation }: { reservation: Reservation | null }): 
   );
 
   if (order.replay) return screen(<UnresolvedCheckout order={order} />);
+  if (reservation && loss) {
+    return screen(
+      <ReservationRefusal reservation={reservation} error={loss} onReplaced={order.reset} />,
+    );
+  }
   if (items.length === 0) {
     return screen(order.isPending || order.isSuccess ? <SkeletonRows /> : <EmptyCart />);
   }
   if (!basket) {
-    if (refusal) return screen(refusal);
     if (!online) return screen(<Notice>{t('offline')}</Notice>);
-    if (preview.error) return screen(<ErrorState error={preview.error} onRetry={preview.refetch} />);
+    if (preview.error)
+      return screen(<ErrorState error={preview.error} onRetry={preview.refetch} />);
     return screen(<SkeletonRows />);
   }
 
@@ -71,6 +78,6 @@ export function Checkout({ reservation }: { reservation: Reservation | null }): 
       {basket.kind !== 'tickets' && <NoteField choices={choices} />}
       <Totals {...shared} />
     </>,
-    refusal || <CheckoutFooter {...shared} items={items} blocked={cart.blocked} order={order} />,
+    <CheckoutFooter {...shared} items={items} blocked={cart.blocked} order={order} />,
   );
 }

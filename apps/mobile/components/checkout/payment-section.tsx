@@ -31,7 +31,10 @@ export function PaymentSection({ basket, choices }: CheckoutProps): ReactElement
   return (
     <CardSection icon="card" title={t('payment')}>
       <MethodList
-        options={paymentMethods.map((one, at) => ({ method: one, obstacle: obstacles[at] ?? null }))}
+        options={paymentMethods.map((one, at) => ({
+          method: one,
+          obstacle: obstacles[at] ?? null,
+        }))}
         value={method}
         onChange={(picked) => choices.setState({ method: picked })}
         country={basket.country}

@@ -12,7 +12,7 @@ import { useFormat } from '@/i18n/use-format';
 import { useMessages } from '@/i18n/use-messages';
 import { usePricing, type CheckoutProps } from './choices';
 
-type TotalsProps = CheckoutProps & { basket: BasketPreview };
+type TotalsProps = Omit<CheckoutProps, 'basket'> & { basket: BasketPreview };
 
 export function PointsSection({ basket, choices }: TotalsProps): ReactElement {
   const pricing = usePricing({ basket, choices });

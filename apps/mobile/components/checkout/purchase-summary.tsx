@@ -32,7 +32,10 @@ interface ReservationSummaryProps {
   basket: BasketPreview;
 }
 
-export function ReservationSummary({ reservation, basket }: ReservationSummaryProps): ReactElement[] {
+export function ReservationSummary({
+  reservation,
+  basket,
+}: ReservationSummaryProps): ReactElement[] {
   const format = useFormat();
   const start = reservation.kind === 'booking' ? Date.parse(reservation.start) : NaN;
   return basket.groups.map(({ seller, lines }) => (

@@ -1,7 +1,12 @@
+import type { Slot } from '@city-market/core/api/bookings';
 import type { ErrorCode } from '@city-market/core/errors';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { SlotPicker } from '@/components/bookings/slot-picker';
+import { Card } from '@/components/ui/card';
 import { goBack } from '@/components/ui/go-back';
 import { Notice } from '@/components/ui/notice';
+import { useSlotChoice } from '@/hooks/slot-choice';
 import { checkoutMessages } from '@/i18n/messages/checkout';
 import { useMessages } from '@/i18n/use-messages';
 import { describeFailure, isRefusal } from '@/services/api-failure';
@@ -9,7 +14,7 @@ import type { Reservation } from '@/services/checkout-link';
 
 const lost: ErrorCode[] = ['slot_taken', 'sold_out', 'event_started', 'event_cancelled'];
 
-/** Whether a slot or seats can no longer be had, whatever is chosen on this screen. */
+/** Whether a slot or seats can no longer be had, however they are paid for. */
 export function isReservationLost(error: Error | null): boolean {
   return isRefusal(error, ...lost);
 }
@@ -17,19 +22,41 @@ export function isReservationLost(error: Error | null): boolean {
 interface ReservationRefusalProps {
   reservation: Reservation;
   error: Error;
+  /** Another slot has been picked, and the checkout goes on with it. */
+  onReplaced: () => void;
 }
 
-export function ReservationRefusal({ reservation, error }: ReservationRefusalProps): ReactElement {
-  const t = useMessages(checkoutMessages);
-  const back = (): void =>
-    goBack(
-      reservation.kind === 'booking'
-        ? `/service/${reservation.serviceId}`
-        : `/event/${reservation.eventId}`,
-    );
+function FreshSlots(props: { serviceId: string; onReplaced: () => void }): ReactElement {
+  const choice = useSlotChoice(props.serviceId);
+  function pick(slot: Slot): void {
+    choice.pick(slot);
+    router.setParams({ slotId: slot.id, start: slot.start });
+    props.onReplaced();
+  }
   return (
-    <Notice tint="danger" action={{ label: t(`pickAnother_${reservation.kind}`), onPress: back }}>
-      {describeFailure(error)}
-    </Notice>
+    <Card className="gap-3">
+      <SlotPicker choice={{ ...choice, pick }} />
+    </Card>
+  );
+}
+
+export function ReservationRefusal(props: ReservationRefusalProps): ReactElement {
+  const { reservation, error, onReplaced } = props;
+  const t = useMessages(checkoutMessages);
+  if (reservation.kind === 'tickets') {
+    const onPress = (): void => goBack(`/event/${reservation.eventId}`);
+    return (
+      <Notice tint="danger" action={{ label: t('backToEvent'), onPress }}>
+        {describeFailure(error)}
+      </Notice>
+    );
+  }
+  return (
+    <>
+      <Notice tint="danger" title={describeFailure(error)}>
+        {t('pickAnother')}
+      </Notice>
+      <FreshSlots serviceId={reservation.serviceId} onReplaced={onReplaced} />
+    </>
   );
 }

@@ -12,7 +12,12 @@ export function UnresolvedCheckout({ order }: { order: PlaceOrder }): ReactEleme
   const t = useMessages(checkoutMessages);
   return (
     <>
-      <Outcome icon="hourglass" tint="warning" title={t('unresolvedTitle')} hint={t('unresolvedHint')} />
+      <Outcome
+        icon="hourglass"
+        tint="warning"
+        title={t('unresolvedTitle')}
+        hint={t('unresolvedHint')}
+      />
       {order.error && <Notice>{describeFailure(order.error)}</Notice>}
       <Button label={t('checkAgain')} loading={order.isPending} onPress={() => order.replay?.()} />
     </>

@@ -57,6 +57,12 @@ export function plainStyle(centre: Point, colors: Palette): StyleSpecification {
   };
 }
 
-export function routePaint(colors: Palette): LineLayerSpecification['paint'] {
+interface RoutePaint {
+  'line-color': string;
+  'line-width': number;
+  'line-dasharray': number[];
+}
+
+export function routePaint(colors: Palette): RoutePaint {
   return { 'line-color': colors.brand, 'line-width': 3, 'line-dasharray': [1.5, 1.5] };
 }

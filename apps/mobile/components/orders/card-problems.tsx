@@ -36,7 +36,9 @@ function ProblemCard({ problem }: { problem: CardProblem }): ReactElement {
     <CardSection icon="card" title={t(problem.kind)}>
       <DetailRow label={t('amount')} value={amount} />
       <DetailRow label={t('since')} value={format.dateTime(problem.createdAt)} />
-      {problem.attempts > 0 && <DetailRow label={t('attempts')} value={format.number(problem.attempts)} />}
+      {problem.attempts > 0 && (
+        <DetailRow label={t('attempts')} value={format.number(problem.attempts)} />
+      )}
       <Text variant="caption" tone="muted" ownDirection>
         {problem.detail}
       </Text>

@@ -46,7 +46,9 @@ export function CourierTracker({ order, door }: CourierTrackerProps): ReactEleme
   const markers: MapMarker[] = [
     { id: 'shop', kind: 'shop', label: seller.name, lat: seller.lat, lng: seller.lng },
     { id: 'door', kind: 'home', label: door.label, lat: door.lat, lng: door.lng },
-    ...(courier ? [{ id: 'courier', kind: 'courier' as const, label: t('courier'), ...courier }] : []),
+    ...(courier
+      ? [{ id: 'courier', kind: 'courier' as const, label: t('courier'), ...courier }]
+      : []),
   ];
   return (
     <View className="gap-3">

@@ -28,7 +28,12 @@ function labelKey(order: Order, action: OrderAction): `action_${OrderAction | 'd
 }
 
 /** The buttons that the table of transitions gives this role for this order, now. */
-export function OrderActions({ order, role, size, onDone }: OrderActionsProps): ReactElement | null {
+export function OrderActions({
+  order,
+  role,
+  size,
+  onDone,
+}: OrderActionsProps): ReactElement | null {
   const t = useMessages(orderMessages);
   const format = useFormat();
   const now = useServerNow(5_000);

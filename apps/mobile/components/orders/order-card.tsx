@@ -40,7 +40,13 @@ function Contents({ order }: { order: Order }): ReactElement {
 }
 
 /** An order in a list. Its buttons go in `children`, outside the part that opens it. */
-export function OrderCard({ order, children }: { order: Order; children: ReactNode }): ReactElement {
+export function OrderCard({
+  order,
+  children,
+}: {
+  order: Order;
+  children: ReactNode;
+}): ReactElement {
   const format = useFormat();
   return (
     <Card className="gap-3">

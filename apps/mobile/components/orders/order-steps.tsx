@@ -33,7 +33,11 @@ function Dot({ status, at }: Step): ReactElement {
         stopped ? 'bg-danger-tint' : 'bg-brand',
       )}
     >
-      <Icon name={stopped ? 'close' : 'checkmark'} size={14} tone={stopped ? 'danger' : 'onBrand'} />
+      <Icon
+        name={stopped ? 'close' : 'checkmark'}
+        size={14}
+        tone={stopped ? 'danger' : 'onBrand'}
+      />
     </View>
   );
 }
@@ -52,7 +56,9 @@ export function OrderSteps({ order }: { order: OrderDetail }): ReactElement {
           <View key={step.status} role="listitem" className="flex-row gap-3">
             <View className="items-center">
               <Dot {...step} />
-              {next && <View className={cx('min-h-3 w-0.5 flex-1', next.at ? 'bg-brand' : 'bg-line')} />}
+              {next && (
+                <View className={cx('min-h-3 w-0.5 flex-1', next.at ? 'bg-brand' : 'bg-line')} />
+              )}
             </View>
             <View className="min-h-6 flex-1 flex-row flex-wrap items-center justify-between gap-x-3 self-start">
               <Text variant="label" bold={current} tone={step.at ? 'ink' : 'muted'}>

@@ -31,7 +31,9 @@ export function TransferDetails({ order }: { order: Order }): ReactElement | nul
       title={t('transferTitle', { scheme: transferScheme[language] })}
     >
       {!sent && expiresAt && (
-        <Text tone="muted">{t('transferHint', { time: format.dateTime(expiresAt, timeZone) })}</Text>
+        <Text tone="muted">
+          {t('transferHint', { time: format.dateTime(expiresAt, timeZone) })}
+        </Text>
       )}
       <CopyRow label={t('transferAlias')} value={transfer.alias} />
       <CopyRow

@@ -46,7 +46,12 @@ export function HostedPage({ checkoutId, url, onClosed }: HostedPageProps): Reac
   );
 
   return (
-    <Modal animationType="slide" onRequestClose={close} statusBarTranslucent navigationBarTranslucent>
+    <Modal
+      animationType="slide"
+      onRequestClose={close}
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
       <View
         className="flex-1 bg-card"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}

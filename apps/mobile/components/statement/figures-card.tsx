@@ -19,7 +19,12 @@ interface FiguresCardProps {
 }
 
 /** One statement, whoever reads it: the payout, what it is made of, and what is no part of it. */
-export function FiguresCard({ figures, country, dueLabel, sellerName }: FiguresCardProps): ReactElement {
+export function FiguresCard({
+  figures,
+  country,
+  dueLabel,
+  sellerName,
+}: FiguresCardProps): ReactElement {
   const t = useMessages(statementMessages);
   const format = useFormat();
   const money = (minor: number): string => format.money(minor, country);

@@ -44,10 +44,20 @@ export function RangePicker({ range, onChange }: RangePickerProps): ReactElement
       </ChipRow>
       <View className="flex-row flex-wrap gap-3">
         <View className="min-w-36 flex-1">
-          <MomentField mode="date" label={t('from')} value={range.from} onChange={(day) => day && setFrom(day)} />
+          <MomentField
+            mode="date"
+            label={t('from')}
+            value={range.from}
+            onChange={(day) => day && setFrom(day)}
+          />
         </View>
         <View className="min-w-36 flex-1">
-          <MomentField mode="date" label={t('to')} value={range.to} onChange={(day) => day && setTo(day)} />
+          <MomentField
+            mode="date"
+            label={t('to')}
+            value={range.to}
+            onChange={(day) => day && setTo(day)}
+          />
         </View>
       </View>
     </Card>

@@ -22,7 +22,10 @@ export const addressMessages = defineMessages({
   place: { en: 'On the map', ar: 'الموقع على الخريطة' },
   details: { en: 'Details', ar: 'تفاصيل العنوان' },
   line: { en: 'Street, building and floor', ar: 'الشارع والبناية والطابق' },
-  lineHint: { en: 'A nearby landmark helps the courier.', ar: 'اذكر مَعلمًا قريبًا ليسهل الوصول إليك.' },
+  lineHint: {
+    en: 'A nearby landmark helps the courier.',
+    ar: 'اذكر مَعلمًا قريبًا ليسهل الوصول إليك.',
+  },
   city: { en: 'City', ar: 'المدينة' },
   phone: { en: 'Phone for the courier', ar: 'رقم الهاتف للتواصل' },
   label: { en: 'Name this address', ar: 'اسم العنوان' },

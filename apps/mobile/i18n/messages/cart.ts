@@ -16,7 +16,10 @@ export const cartMessages = defineMessages({
   free: { en: 'Free', ar: 'مجاني' },
   total: { en: 'Total', ar: 'الإجمالي' },
   deliveryTime: { en: 'Usually delivers in {duration}', ar: 'يوصّل عادةً خلال {duration}' },
-  toFreeDelivery: { en: 'Add {amount} more for free delivery', ar: 'أضف {amount} ليصبح التوصيل مجانيًا' },
+  toFreeDelivery: {
+    en: 'Add {amount} more for free delivery',
+    ar: 'أضف {amount} ليصبح التوصيل مجانيًا',
+  },
   removed: { en: 'Removed from the cart', ar: 'أُزيل من السلة' },
   undo: { en: 'Undo', ar: 'تراجع' },
 
@@ -24,7 +27,10 @@ export const cartMessages = defineMessages({
   soldOut: { en: 'Sold out', ar: 'نفدت الكمية' },
   short: { en: 'Only {stock} left', ar: 'المتبقي {stock} فقط' },
   takeWhatIsLeft: { en: 'Change to {stock}', ar: 'اجعل الكمية {stock}' },
-  priceChanged: { en: 'The price changed from {was} to {now}', ar: 'تغيّر السعر من {was} إلى {now}' },
+  priceChanged: {
+    en: 'The price changed from {was} to {now}',
+    ar: 'تغيّر السعر من {was} إلى {now}',
+  },
   removeSeller: { en: 'Remove these items', ar: 'إزالة هذه المنتجات' },
   outsideArea: {
     en: '{place} is outside this seller’s delivery area of {km} km.',
@@ -55,7 +61,10 @@ export const cartMessages = defineMessages({
   reorderTitle: { en: 'Changed since you ordered', ar: 'ما تغيّر منذ طلبك السابق' },
   reorder_gone: { en: '{title} is no longer sold.', ar: '{title}: لم يعد معروضًا للبيع.' },
   reorder_soldOut: { en: '{title} is sold out.', ar: '{title}: نفدت الكمية.' },
-  reorder_fewer: { en: '{title}: we added all that is left.', ar: '{title}: أضفنا الكمية المتبقية فقط.' },
+  reorder_fewer: {
+    en: '{title}: we added all that is left.',
+    ar: '{title}: أضفنا الكمية المتبقية فقط.',
+  },
   reorder_full: { en: '{title} did not fit in the cart.', ar: '{title}: لم تتسع له السلة.' },
   gotIt: { en: 'Got it', ar: 'حسنًا' },
 });

@@ -24,8 +24,11 @@ export const checkoutMessages = defineMessages({
     ar: 'لا يوجد اتصال. إتمام الطلب يحتاج إلى الإنترنت، واختياراتك محفوظة.',
   },
   chooseMethod: { en: 'Choose another way to pay.', ar: 'اختر طريقة دفع أخرى.' },
-  pickAnother_booking: { en: 'Pick another time', ar: 'اختر موعدًا آخر' },
-  pickAnother_tickets: { en: 'Back to the event', ar: 'العودة إلى الفعالية' },
+  pickAnother: {
+    en: 'Pick another time. Everything else is kept.',
+    ar: 'اختر موعدًا آخر، وستبقى بقية اختياراتك كما هي.',
+  },
+  backToEvent: { en: 'Back to the event', ar: 'العودة إلى الفعالية' },
   unresolvedTitle: { en: 'Checking on your order', ar: 'نتحقق من طلبك' },
   unresolvedHint: {
     en: 'We sent it, but have not heard back. Checking again is safe: it cannot be placed or charged twice.',

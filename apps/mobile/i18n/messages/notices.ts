@@ -7,7 +7,10 @@ export const noticeMessages = defineMessages({
   newOrder: { en: 'A new order is waiting for you', ar: 'لديك طلب جديد بانتظارك' },
   points: { en: 'Points', ar: 'النقاط' },
   pointsAdded: {
-    en: { one: '{count} point added to your balance', other: '{count} points added to your balance' },
+    en: {
+      one: '{count} point added to your balance',
+      other: '{count} points added to your balance',
+    },
     ar: {
       zero: 'لم تُضف نقاط إلى رصيدك',
       one: 'أُضيفت نقطة واحدة إلى رصيدك',

@@ -73,8 +73,14 @@ export const orderMessages = defineMessages({
   cause_rejected: { en: 'The seller could not take it.', ar: 'اعتذر البائع عن تنفيذ الطلب.' },
   cause_operator: { en: 'Cancelled by our team.', ar: 'ألغاه فريق سوق المدينة.' },
   cause_payment_expired: { en: 'It was not paid in time.', ar: 'انتهت مهلة الدفع.' },
-  cause_unanswered: { en: 'The seller did not answer in time.', ar: 'لم يردّ البائع في الوقت المحدد.' },
-  cause_transfer_missing: { en: 'The transfer did not arrive in time.', ar: 'لم يصل التحويل في الوقت المحدد.' },
+  cause_unanswered: {
+    en: 'The seller did not answer in time.',
+    ar: 'لم يردّ البائع في الوقت المحدد.',
+  },
+  cause_transfer_missing: {
+    en: 'The transfer did not arrive in time.',
+    ar: 'لم يصل التحويل في الوقت المحدد.',
+  },
   cause_delivery_failed: { en: 'It could not be delivered.', ar: 'تعذّر توصيل الطلب.' },
   cause_no_show: { en: 'The appointment was missed.', ar: 'فات الموعد دون حضور.' },
   cause_refunded: { en: 'It was refunded in full.', ar: 'استُردّ المبلغ كاملًا.' },

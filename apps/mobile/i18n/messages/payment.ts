@@ -7,7 +7,10 @@ export const paymentMessages = defineMessages({
   method_instant_transfer: { en: '{scheme} transfer', ar: 'تحويل عبر {scheme}' },
   method_wallet: { en: 'Wallet', ar: 'المحفظة' },
   hint_card: { en: 'On the provider’s secure page', ar: 'عبر صفحة الدفع الآمنة' },
-  hint_instant_transfer: { en: 'From your bank’s app, to the seller', ar: 'من تطبيق البنك إلى البائع مباشرة' },
+  hint_instant_transfer: {
+    en: 'From your bank’s app, to the seller',
+    ar: 'من تطبيق البنك إلى البائع مباشرة',
+  },
   hint_wallet: { en: 'Balance: {amount}', ar: 'الرصيد: {amount}' },
   pay_ahead: { en: 'Tickets are paid for in advance', ar: 'تُدفع التذاكر مسبقًا' },
   cash_limit: { en: 'Only for orders up to {amount}', ar: 'للطلبات حتى {amount} فقط' },

@@ -36,7 +36,10 @@ export default function CartScreen(): ReactElement {
       footer={filled ? <CartFooter cart={cart} /> : undefined}
       onRefresh={filled ? preview.refetch : undefined}
     >
-      <CartContents cart={cart} onRecheck={preview.isError && online ? preview.refetch : undefined} />
+      <CartContents
+        cart={cart}
+        onRecheck={preview.isError && online ? preview.refetch : undefined}
+      />
     </Screen>
   );
 }
