@@ -1,3 +1,4 @@
+import type { Product } from '@city-market/core/api/catalogue';
 import { limits } from '@city-market/core/limits';
 import { personalStore } from './personal';
 
@@ -9,15 +10,6 @@ export interface CartLine {
   photo: string | null;
   /** The price the shopper last saw, which a fresh one is compared with. */
   priceMinor: number;
-  sellerId: string;
-  sellerName: string;
-}
-
-interface CartProduct {
-  id: string;
-  title: string;
-  photos: readonly string[];
-  effectivePriceMinor: number;
   sellerId: string;
   sellerName: string;
 }
@@ -49,7 +41,7 @@ export function cartQuantity(productId: string): number {
 }
 
 /** False when the cart is full. */
-export function addToCart(product: CartProduct, qty = 1): boolean {
+export function addToCart(product: Product, qty = 1): boolean {
   return putCartLine({
     productId: product.id,
     qty: cartQuantity(product.id) + qty,
@@ -57,7 +49,7 @@ export function addToCart(product: CartProduct, qty = 1): boolean {
     photo: product.photos[0] ?? null,
     priceMinor: product.effectivePriceMinor,
     sellerId: product.sellerId,
-    sellerName: product.sellerName,
+    sellerName: product.seller.name,
   });
 }
 
