@@ -1,0 +1,1 @@
+export { BookingsByDay as default } from '@/components/seller-services/bookings-by-day';
