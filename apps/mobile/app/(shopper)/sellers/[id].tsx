@@ -1,0 +1,1 @@
+export { SellerScreen as default } from '@/components/sellers/seller-screen';

@@ -1,0 +1,63 @@
+import { defineMessages } from '../define';
+
+export const filterMessages = defineMessages({
+  filters: { en: 'Filters', ar: 'تصفية' },
+  clearAll: { en: 'Clear all', ar: 'مسح الكل' },
+  showResults: {
+    en: { zero: 'No results', one: 'Show {count} result', other: 'Show {count} results' },
+    ar: {
+      zero: 'لا توجد نتائج',
+      one: 'عرض نتيجة واحدة',
+      two: 'عرض نتيجتين',
+      few: 'عرض {count} نتائج',
+      many: 'عرض {count} نتيجة',
+      other: 'عرض {count} نتيجة',
+    },
+  },
+  showUncounted: { en: 'Show results', ar: 'عرض النتائج' },
+  countsFailed: { en: 'The counts could not be updated.', ar: 'تعذّر تحديث الأعداد.' },
+
+  category: { en: 'Category', ar: 'القسم' },
+  condition: { en: 'Condition', ar: 'الحالة' },
+  offers: { en: 'Offers and stock', ar: 'العروض والتوفّر' },
+  onSale: { en: 'On sale', ar: 'عليه خصم' },
+  soldOutToo: { en: 'Include sold out', ar: 'إظهار ما نفد' },
+  city: { en: 'City', ar: 'المدينة' },
+  wholeCountry: { en: 'All of {country}', ar: 'كل مدن {country}' },
+
+  price: { en: 'Price', ar: 'السعر' },
+  minimum: { en: 'Minimum', ar: 'الحد الأدنى' },
+  maximum: { en: 'Maximum', ar: 'الحد الأقصى' },
+  lowestPrice: { en: 'Lowest price', ar: 'أدنى سعر' },
+  highestPrice: { en: 'Highest price', ar: 'أعلى سعر' },
+  noLimit: { en: 'No limit', ar: 'بلا حد' },
+  priceFrom: { en: '{from} {currency} and up', ar: '{from} {currency} فأكثر' },
+  priceUpTo: { en: 'Up to {to} {currency}', ar: 'حتى {to} {currency}' },
+  priceBetween: { en: '{from} – {to} {currency}', ar: 'من {from} إلى {to} {currency}' },
+  swapBounds: { en: 'Swap them', ar: 'بدّل بينهما' },
+
+  sortBy: { en: 'Sort by', ar: 'الترتيب حسب' },
+  sortedBy: { en: 'Sort by: {order}', ar: 'الترتيب حسب: {order}' },
+  sort: { en: 'Sort', ar: 'ترتيب' },
+  sort_relevance: { en: 'Relevance', ar: 'الأنسب' },
+  sort_price_asc: { en: 'Lowest price first', ar: 'الأقل سعرًا' },
+  sort_price_desc: { en: 'Highest price first', ar: 'الأعلى سعرًا' },
+  sort_rating: { en: 'Top rated', ar: 'الأعلى تقييمًا' },
+  showAsList: { en: 'Show as a list', ar: 'عرض كقائمة' },
+  showAsGrid: { en: 'Show as a grid', ar: 'عرض كشبكة' },
+
+  noMatches: { en: 'Nothing matches all of that', ar: 'لا يوجد منتج يطابق كل اختياراتك' },
+  noMatchesFor: { en: 'Nothing found for “{q}”', ar: 'لم نجد نتائج لـ «{q}»' },
+  nothingListed: { en: 'Nothing is listed here yet', ar: 'لا توجد منتجات هنا بعد' },
+  dropOne: { en: 'Drop one filter to see more:', ar: 'أزل أحد الاختيارات لترى المزيد:' },
+  drop: { en: 'Drop “{label}”', ar: 'إزالة «{label}»' },
+  dropAll: { en: 'Drop all filters', ar: 'إزالة كل الاختيارات' },
+  dropSearch: { en: 'Drop the search “{q}”', ar: 'إزالة البحث «{q}»' },
+  corrected: { en: 'Showing results for “{q}”', ar: 'نعرض نتائج «{q}»' },
+  trySpelling: {
+    en: 'Check the spelling, or try fewer words.',
+    ar: 'راجع الإملاء، أو جرّب كلمات أقل.',
+  },
+  searchEverywhere: { en: 'Search the whole market', ar: 'ابحث في السوق كله' },
+  browseCategories: { en: 'Browse the categories', ar: 'تصفّح الأقسام' },
+});
