@@ -467,6 +467,23 @@ CREATE TABLE "deadlines" (
 	CONSTRAINT "deadlines_kind_subject_id_pk" PRIMARY KEY("kind","subject_id")
 );
 --> statement-breakpoint
+CREATE TABLE "sandbox_card_pages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"checkout_id" uuid NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"country" text NOT NULL,
+	"language" text NOT NULL,
+	"return_url" text NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sandbox_card_refunds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"refund_id" uuid NOT NULL,
+	"page_id" uuid NOT NULL,
+	"amount_minor" bigint NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "decisions" ADD CONSTRAINT "decisions_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -530,7 +547,7 @@ CREATE INDEX "orders_under_way" ON "orders" USING btree ("due_at","id") WHERE st
 CREATE INDEX "orders_bookings" ON "orders" USING btree ("seller_id","starts_at","id") WHERE kind = 'booking';--> statement-breakpoint
 CREATE INDEX "orders_by_event" ON "orders" USING btree ("event_id") WHERE event_id is not null;--> statement-breakpoint
 CREATE INDEX "card_payments_checkout_id_index" ON "card_payments" USING btree ("checkout_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "card_payments_one_payable" ON "card_payments" USING btree ("checkout_id") WHERE status in ('open', 'processing');--> statement-breakpoint
+CREATE UNIQUE INDEX "card_payments_one_undecided" ON "card_payments" USING btree ("checkout_id") WHERE status in ('open', 'processing');--> statement-breakpoint
 CREATE INDEX "card_payments_wrong_amount" ON "card_payments" USING btree ("created_at","id") WHERE status = 'wrong_amount';--> statement-breakpoint
 CREATE INDEX "card_refunds_failing" ON "card_refunds" USING btree ("created_at","id") WHERE status in ('owed', 'sent');--> statement-breakpoint
 CREATE INDEX "statement_entries_seller_id_at_index" ON "statement_entries" USING btree ("seller_id","at");--> statement-breakpoint
@@ -549,4 +566,6 @@ CREATE UNIQUE INDEX "sellers_owner_id_index" ON "sellers" USING btree ("owner_id
 CREATE INDEX "sellers_ranking" ON "sellers" USING btree ("country",(tier = 'gold'),"rating","id") WHERE status = 'verified';--> statement-breakpoint
 CREATE INDEX "sellers_status_applied_at_id_index" ON "sellers" USING btree ("status","applied_at","id");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_created_at_index" ON "uploads" USING btree ("owner_id","created_at");--> statement-breakpoint
-CREATE INDEX "deadlines_due_at_index" ON "deadlines" USING btree ("due_at");
+CREATE INDEX "deadlines_due_at_index" ON "deadlines" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "sandbox_card_pages_checkout_id_index" ON "sandbox_card_pages" USING btree ("checkout_id");--> statement-breakpoint
+CREATE INDEX "sandbox_card_refunds_refund_id_index" ON "sandbox_card_refunds" USING btree ("refund_id");

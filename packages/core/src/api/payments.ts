@@ -7,7 +7,7 @@ import type { Contract, Wire } from './route';
 import { statementsContract } from './statements';
 
 /** A checkout or a wallet top-up, as the payment screen sees it. */
-const checkoutState = z.object({
+export const checkoutState = z.object({
   checkoutId: id,
   purpose: z.enum(['orders', 'top_up']),
   /**

@@ -12,7 +12,7 @@ import {
 import { column } from '../../platform/database/columns';
 import { checkouts, orders } from '../orders/tables';
 
-export const isPayable = sql`status in ('open', 'processing')`;
+const isUndecided = sql`status in ('open', 'processing')`;
 
 /** One hosted page. A checkout gets another each time a card fails. */
 export const cardPayments = pgTable(
@@ -35,7 +35,7 @@ export const cardPayments = pgTable(
   },
   (table) => [
     index().on(table.checkoutId),
-    uniqueIndex('card_payments_one_payable').on(table.checkoutId).where(isPayable),
+    uniqueIndex('card_payments_one_undecided').on(table.checkoutId).where(isUndecided),
     index('card_payments_wrong_amount')
       .on(table.createdAt, table.id)
       .where(sql`status = 'wrong_amount'`),
@@ -69,7 +69,7 @@ export const cardRefunds = pgTable(
   ],
 );
 
-export const statementLines = [
+const statementLines = [
   'card',
   'wallet',
   'cash',

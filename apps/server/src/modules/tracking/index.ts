@@ -1,0 +1,2 @@
+export { courierOf, forgetCourier } from './pings';
+export { trackingRoutes } from './routes';
