@@ -30,7 +30,7 @@ export function Results({ browsing, top, highlights, ...listProps }: ResultsProp
   const corrected = list.firstPage?.correctedQuery;
   const outdated = list.isPlaceholderData;
   const header = (
-    <View className="gap-2">
+    <View className="-mb-1 -mt-2 gap-1.5">
       {top}
       <AppliedChips browsing={browsing} />
       <ReversedPriceNotice filters={filters} change={change} />

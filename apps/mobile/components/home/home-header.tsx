@@ -28,7 +28,7 @@ export function HomeHeader(): ReactNode {
   const hour = new Date(useServerNow(greetingEveryMs)).getHours();
   const name = useMe().data?.name;
   return (
-    <View className="z-10">
+    <View className="z-10 pb-1.5">
       <HeaderGradient className="rounded-b-[30px]">
         <View className="flex-row items-center gap-1 px-4 pb-9 pt-3">
           <View className="flex-1 ps-1">

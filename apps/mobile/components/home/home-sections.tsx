@@ -47,7 +47,7 @@ export function HomeSections({ home, city }: HomeSectionsProps): ReactNode {
     ),
   );
   return (
-    <View className="gap-4">
+    <View className="-mt-1.5 gap-4">
       {home ? (
         <DealCarousel deals={best.slice(0, bannerCount)} />
       ) : (

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { cx } from '@/components/ui/cx';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { Tint } from '@/components/ui/tones';
 import { productMessages } from '@/i18n/messages/products';
@@ -53,7 +54,22 @@ export function StockBadge({ product, className }: BadgeProps): ReactNode {
   );
 }
 
-export function GoldBadge({ short }: { short?: boolean }): ReactNode {
+export function GoldBadge(): ReactNode {
   const t = useMessages(productMessages);
-  return <Badge tint="gold" icon="ribbon" label={t(short ? 'gold' : 'goldSeller')} />;
+  return <Badge tint="gold" icon="ribbon" label={t('gold')} />;
+}
+
+/** The Gold badge where there is room for its emblem alone. */
+export function GoldMark(): ReactNode {
+  const t = useMessages(productMessages);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('goldSeller')}
+      className="h-[18px] w-[18px] items-center justify-center rounded-full bg-gold-tint"
+    >
+      <Icon name="ribbon" size={12} tone="gold" />
+    </View>
+  );
 }

@@ -7,7 +7,7 @@ import { Stars } from '@/components/ui/stars';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { useColumnWidth } from '@/theme/layout';
-import { ConditionBadge, GoldBadge, SaleBadge, StockBadge } from './badges';
+import { ConditionBadge, GoldMark, SaleBadge, StockBadge } from './badges';
 import { Heart } from './heart';
 import { openProduct } from './open-product';
 import { ProductPhoto } from './product-photo';
@@ -20,20 +20,20 @@ interface ProductCardProps {
 const frame = 'grow overflow-hidden rounded-[20px] border border-line bg-card';
 const roomyColumn = 380;
 
-function Facts({ product }: ProductCardProps): ReactNode {
+function Facts({ product, children }: ProductCardProps & { children?: ReactNode }): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
       <ConditionBadge product={product} />
       {product.ratingCount > 0 && <Stars compact rating={product.rating} size={13} />}
-      <StockBadge product={product} />
+      {children}
     </View>
   );
 }
 
 function SellerLine({ product }: ProductCardProps): ReactNode {
   return (
-    <View className="min-h-[22px] flex-row items-center gap-1.5">
-      {product.seller.tier === 'gold' && <GoldBadge short />}
+    <View className="min-h-[18px] flex-row items-center gap-1">
+      {product.seller.tier === 'gold' && <GoldMark />}
       <Text variant="micro" tone="muted" numberOfLines={1} className="shrink">
         {product.seller.name}
       </Text>
@@ -79,7 +79,16 @@ export const ProductCard = memo(function ProductCard({ product }: ProductCardPro
         className="absolute top-0 aspect-[8/7] w-full items-end justify-between p-0.5"
       >
         <Heart product={product} />
-        <QuickAdd product={product} />
+        <View
+          pointerEvents="box-none"
+          className="min-h-11 w-full flex-row items-center justify-end"
+        >
+          <QuickAdd product={product}>
+            <View pointerEvents="none" className="flex-1 ps-1.5">
+              <StockBadge product={product} />
+            </View>
+          </QuickAdd>
+        </View>
       </View>
     </View>
   );
@@ -91,11 +100,15 @@ export const ProductRow = memo(function ProductRow({ product }: ProductCardProps
       <Tappable role="link" onPress={() => openProduct(product)} className="flex-row">
         <ProductPhoto product={product} className={photoLook(product, 'min-h-[132px] w-[122px]')} />
         <View className="flex-1 justify-between gap-1.5 p-2.5">
-          <Text variant="label" bold numberOfLines={2} className="me-8">
-            {product.title}
-          </Text>
+          <View className="me-8">
+            <Text variant="label" bold numberOfLines={2}>
+              {product.title}
+            </Text>
+          </View>
           <CardPrice product={product} />
-          <Facts product={product} />
+          <Facts product={product}>
+            <StockBadge product={product} />
+          </Facts>
           <SellerLine product={product} />
         </View>
         <SaleBadge product={product} className="absolute start-2 top-2" />

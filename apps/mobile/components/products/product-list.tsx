@@ -62,7 +62,7 @@ export function ProductList({ layout, outdated, ...list }: ProductListProps): Re
       <Item product={product} />
     </View>
   );
-  return <PagedList {...shape} {...list} renderItem={renderItem} getItemType={() => shown} />;
+  return <PagedList key={shown} {...shape} {...list} renderItem={renderItem} />;
 }
 
 export function LayoutSwitch({ variant = 'header' }: { variant?: 'header' | 'card' }): ReactNode {

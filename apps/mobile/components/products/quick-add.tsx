@@ -6,19 +6,22 @@ import { productMessages } from '@/i18n/messages/products';
 import { useMessages } from '@/i18n/use-messages';
 import { useCartLine } from './use-cart-line';
 
+interface QuickAddProps {
+  product: Product;
+  /** Sits beside the plus, and gives its room up to the stepper. */
+  children?: ReactNode;
+}
+
 /** A plus that becomes the cart's own stepper once the product is in it. */
-export function QuickAdd({ product }: { product: Product }): ReactNode {
+export function QuickAdd({ product, children }: QuickAddProps): ReactNode {
   const t = useMessages(productMessages);
   const { forSale, quantity, add, stepper } = useCartLine(product);
-  if (!forSale) return null;
-  if (quantity > 0) return <Stepper {...stepper} />;
+  if (forSale && quantity > 0) return <Stepper {...stepper} />;
+  const label = t('addNamed', { title: product.title });
   return (
-    <IconButton
-      icon="add"
-      variant="solid"
-      size="sm"
-      label={t('addNamed', { title: product.title })}
-      onPress={add}
-    />
+    <>
+      {children}
+      {forSale && <IconButton icon="add" variant="solid" size="sm" label={label} onPress={add} />}
+    </>
   );
 }

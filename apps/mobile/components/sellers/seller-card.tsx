@@ -28,7 +28,7 @@ export function Standing({ seller }: { seller: Seller }): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       {seller.tier === 'gold' ? (
-        <GoldBadge short />
+        <GoldBadge />
       ) : (
         <Badge tint="brand" icon="shield-checkmark" label={t('verified')} />
       )}
@@ -86,7 +86,7 @@ export function SellerRail({ sellers = [], ...heading }: SellerRailProps): React
   return (
     <Rail {...heading}>
       {sellers.map((seller) => (
-        <SellerCard key={seller.id} seller={seller} className="w-[272px]" />
+        <SellerCard key={seller.id} seller={seller} className="w-[284px]" />
       ))}
     </Rail>
   );

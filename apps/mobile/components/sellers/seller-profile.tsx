@@ -46,7 +46,7 @@ function Actions({ seller }: { seller: Seller }): ReactNode {
 export function SellerProfile({ seller }: { seller: Seller }): ReactNode {
   return (
     <View>
-      <HeaderGradient className="-mx-4 -mt-4 rounded-b-[30px]">
+      <HeaderGradient className="-mx-4 -mt-2 rounded-b-[30px]">
         <View className="h-36" />
       </HeaderGradient>
       <Card className="-mt-14 gap-3">
