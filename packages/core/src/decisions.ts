@@ -8,6 +8,7 @@ export const decisionActions = [
   'refund_approved',
   'refund_rejected',
   'refund_repaid',
+  'refund_moved_to_wallet',
   'order_cancelled',
 ] as const;
 export type DecisionAction = (typeof decisionActions)[number];

@@ -61,6 +61,11 @@ export const peopleErrors = {
     ar: 'لديك نشاط تجاري مسجّل في هذا الحساب',
     en: 'This account already has a business',
   },
+  business_country_fixed: {
+    status: 409,
+    ar: 'لا يمكن نقل النشاط التجاري إلى بلد آخر',
+    en: 'A business cannot move to another country',
+  },
   seller_not_verified: {
     status: 403,
     ar: 'يتاح هذا الإجراء بعد توثيق نشاطك التجاري',

@@ -1,0 +1,2 @@
+export { uploadRoutes } from './routes';
+export { assertOwnUploads, documentErasure, scheduleDocumentErasure, storeUpload } from './storage';
