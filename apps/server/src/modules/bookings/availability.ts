@@ -1,3 +1,4 @@
+import type { HeldService } from '@city-market/core/api/bookings';
 import { countries } from '@city-market/core/countries';
 import {
   placesLeft,
@@ -16,13 +17,13 @@ export interface Slot extends Period {
   id: string;
 }
 
-export interface CalendarDay {
+interface CalendarDay {
   date: Day;
   open: boolean;
   slots: Slot[];
 }
 
-export function timetableOf(service: ServiceRow): Timetable {
+export function timetableOf(service: ServiceRow | HeldService): Timetable {
   const { hours, closedDates, durationMin } = service;
   return { hours, closedDates, durationMin, timeZone: countries[service.country].timeZone };
 }
@@ -52,11 +53,14 @@ export function bookingsDuring(
 export async function freeSlots(
   db: Database,
   now: Date,
-  service: ServiceRow,
+  service: HeldService,
   dates: Day[],
 ): Promise<CalendarDay[]> {
   const timetable = timetableOf(service);
-  const days = dates.map((date) => ({ date, offered: slotsOn(timetable, date) }));
+  const days = dates.map((date) => ({
+    date,
+    offered: service.active ? slotsOn(timetable, date) : [],
+  }));
   const offered = days.flatMap((day) => day.offered);
   const [first, last] = [offered[0], offered.at(-1)];
   const bookings =

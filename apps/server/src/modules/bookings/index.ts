@@ -1,1 +1,3 @@
+export { createService } from './editing';
 export { readBookingLine, releaseSlot, reserveSlot, type BookingLine } from './reservations';
+export { bookingRoutes } from './routes';
