@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { goToTab } from '@/services/go-to-tab';
 import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
@@ -15,7 +15,7 @@ interface Step {
 /** The way back up, from all categories down to `here`. */
 export function Trail({ parent, here }: { parent?: Step; here: string }): ReactNode {
   const t = useMessages(categoryMessages);
-  const root = { label: t('allCategories'), onPress: () => router.dismissTo('/categories') };
+  const root = { label: t('allCategories'), onPress: () => goToTab('/categories') };
   return (
     <View
       role="navigation"

@@ -3,6 +3,7 @@ import { shelfName } from '@city-market/core/taxonomy';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { goToTab } from '@/services/go-to-tab';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
@@ -81,7 +82,7 @@ export function NoResults({ browsing }: { browsing: Browsing }): ReactNode {
           label: t('searchEverywhere'),
           onPress: () => router.push({ pathname: '/search', params: { q } }),
         }
-      : { label: t('browseCategories'), onPress: () => router.dismissTo('/categories') };
+      : { label: t('browseCategories'), onPress: () => goToTab('/categories') };
   return (
     <View className="gap-3">
       <EmptyState compact icon="search" tint="brand" {...words} />

@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { goToTab } from '@/services/go-to-tab';
 import { IconButton } from '@/components/ui/icon-button';
 import { commonMessages } from '@/i18n/messages/common';
 import { useMessages } from '@/i18n/use-messages';
 import { useCartCount } from '@/stores/cart';
 
 export function openCart(): void {
-  router.dismissTo('/cart');
+  goToTab('/cart');
 }
 
 /** The way to the cart from screens that cover the tab bar. */

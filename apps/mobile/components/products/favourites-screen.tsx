@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { goToTab } from '@/services/go-to-tab';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { useFavourites } from '@/hooks/favourites';
@@ -15,7 +15,7 @@ export function FavouritesScreen(): ReactNode {
   const favourites = useFavourites();
   const browse = {
     label: filterText('browseCategories'),
-    onPress: () => router.dismissTo('/categories'),
+    onPress: () => goToTab('/categories'),
   };
   return (
     <Screen
