@@ -12,6 +12,9 @@ export interface Photo {
 export const photoPrefix = '/api/photos/';
 export const documentPrefix = '/api/documents/';
 
+/** In pixels. A document is kept larger, so that small print stays legible. */
+export const longestSide = { photo: 1600, document: 2400 } as const;
+
 export function photoOf(path: string): Photo {
   const hash = path.split('.')[1] ?? '';
   const base64 = hash.replace(/-/g, '+').replace(/_/g, '/');

@@ -1,4 +1,5 @@
 import { limits } from '@city-market/core/limits';
+import { longestSide } from '@city-market/core/photos';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { ApiError } from '../../platform/http/api-error';
@@ -7,8 +8,6 @@ import { ApiError } from '../../platform/http/api-error';
 sharp.cache(false);
 
 const pictureFormats = ['jpeg', 'png', 'webp', 'heif', 'gif', 'tiff'];
-const photoSide = 1600;
-const documentSide = 2400;
 const cardBytes = 30_000;
 /** Tried in turn until a card fits. The last fits even when the picture is pure noise. */
 const cardAttempts = [
@@ -65,7 +64,7 @@ async function hashOf(image: Sharp): Promise<Uint8Array> {
 }
 
 export async function encodePhoto(bytes: Buffer): Promise<PhotoFiles> {
-  const image = await decode(bytes, photoSide);
+  const image = await decode(bytes, longestSide.photo);
   if (!image) throw new ApiError('unreadable_photo');
   const [full, card, thumbhash] = await Promise.all([
     image.clone().webp({ quality: 80, effort: 2 }).toBuffer(),
@@ -75,9 +74,8 @@ export async function encodePhoto(bytes: Buffer): Promise<PhotoFiles> {
   return { full, card, thumbhash };
 }
 
-/** Larger than a photo, so that small print stays legible. */
 export async function encodeDocumentPicture(bytes: Buffer): Promise<Buffer> {
-  const image = await decode(bytes, documentSide);
+  const image = await decode(bytes, longestSide.document);
   if (!image) throw new ApiError('unreadable_document');
   return image.webp({ quality: 85, effort: 2 }).toBuffer();
 }

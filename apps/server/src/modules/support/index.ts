@@ -1,0 +1,2 @@
+export { supportRoutes } from './routes';
+export { addMessage, eraseThreads, startThread } from './threads';
