@@ -419,6 +419,27 @@ CREATE TABLE "sellers" (
 	CONSTRAINT "sellers_fee_not_negative" CHECK ("sellers"."delivery_fee_minor" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "support_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"from_operator" boolean NOT NULL,
+	"body" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "support_threads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"lang" text NOT NULL,
+	"status" text NOT NULL,
+	"order_id" uuid,
+	"order_reference" text,
+	"preview" text NOT NULL,
+	"last_from_operator" boolean NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "courier_pings" (
 	"order_id" uuid PRIMARY KEY NOT NULL,
 	"lat" double precision NOT NULL,
@@ -510,6 +531,9 @@ ALTER TABLE "points_balances" ADD CONSTRAINT "points_balances_user_id_users_id_f
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sellers" ADD CONSTRAINT "sellers_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_thread_id_support_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."support_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_threads" ADD CONSTRAINT "support_threads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courier_pings" ADD CONSTRAINT "courier_pings_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_balances" ADD CONSTRAINT "wallet_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -565,6 +589,9 @@ CREATE INDEX "reviews_seller_id_created_at_id_rating_index" ON "reviews" USING b
 CREATE UNIQUE INDEX "sellers_owner_id_index" ON "sellers" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sellers_ranking" ON "sellers" USING btree ("country",(tier = 'gold'),"rating","id") WHERE status = 'verified';--> statement-breakpoint
 CREATE INDEX "sellers_status_applied_at_id_index" ON "sellers" USING btree ("status","applied_at","id");--> statement-breakpoint
+CREATE INDEX "support_messages_thread_id_at_id_index" ON "support_messages" USING btree ("thread_id","at","id");--> statement-breakpoint
+CREATE INDEX "support_threads_user_id_last_message_at_id_index" ON "support_threads" USING btree ("user_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "support_threads_status_last_message_at_id_index" ON "support_threads" USING btree ("status","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_created_at_index" ON "uploads" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE INDEX "deadlines_due_at_index" ON "deadlines" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "sandbox_card_pages_checkout_id_index" ON "sandbox_card_pages" USING btree ("checkout_id");--> statement-breakpoint

@@ -32,8 +32,10 @@ async function outlookFor(
 async function deleteAccount(work: Work, userId: string, forfeitWallet: boolean): Promise<void> {
   const user = await lockUser(work, userId);
   const outlook = await outlookFor(work.db, user);
-  if (outlook.openOrders + outlook.openRefunds > 0) throw new ApiError('account_has_open_orders', outlook);
-  if (outlook.wallets.length > 0 && !forfeitWallet) throw new ApiError('account_has_balance', outlook);
+  if (outlook.openOrders + outlook.openRefunds > 0)
+    throw new ApiError('account_has_open_orders', outlook);
+  if (outlook.wallets.length > 0 && !forfeitWallet)
+    throw new ApiError('account_has_balance', outlook);
 
   if (user.sellerId) await closeBusiness(work, user.sellerId);
   await eraseOrderDetails(work, userId);
@@ -46,7 +48,9 @@ export const deleteAccountRoutes: Route[] = [
   route('GET /me/deletion', ({ context, viewer }) => outlookFor(context.db, viewer)),
 
   route('DELETE /me', async ({ context, viewer, query }) => {
-    await transact(context, (work) => deleteAccount(work, viewer.id, query.forfeitWallet === 'true'));
+    await transact(context, (work) =>
+      deleteAccount(work, viewer.id, query.forfeitWallet === 'true'),
+    );
     context.live.disconnect({ userId: viewer.id });
     return {};
   }),

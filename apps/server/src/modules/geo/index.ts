@@ -16,7 +16,11 @@ export const geoRoutes: Route[] = [
     try {
       const { line, city } = await askNominatim(context.settings.nominatimUrl, point, language);
       const offeredCity = findCity(city ?? '') ?? findCity(known.city);
-      return { country, line: line ?? known.line, city: offeredCity?.name.en ?? city ?? known.city };
+      return {
+        country,
+        line: line ?? known.line,
+        city: offeredCity?.name.en ?? city ?? known.city,
+      };
     } catch (error) {
       context.log.warn({ cause: String(error) }, 'Nominatim failed; gave the nearest known place');
       return known;

@@ -15,13 +15,21 @@ const districtReachKm = 4;
 const cityCentreKm = 6;
 const cityReachKm = 20;
 
-function nearestWithin<Place extends Point>(places: readonly Place[], point: Point, reachKm: number): Place | undefined {
+function nearestWithin<Place extends Point>(
+  places: readonly Place[],
+  point: Point,
+  reachKm: number,
+): Place | undefined {
   const place = nearest(places, point);
   return place && distanceKm(place, point) <= reachKm ? place : undefined;
 }
 
 /** Names the nearest district, city or town. Small towns are known only by their Latin names. */
-export function nearestKnownPlace(point: Point, country: CountryCode, language: Language): Description {
+export function nearestKnownPlace(
+  point: Point,
+  country: CountryCode,
+  language: Language,
+): Description {
   const district = nearestWithin(districts, point, districtReachKm);
   if (district) return { line: district.name[language], city: district.city };
 

@@ -11,7 +11,10 @@ import { addMessage, readableThread, setThreadStatus, startThread } from './thre
 type Thread = ThreadRow & { userName: string };
 
 async function withNames(db: Database, threads: ThreadRow[]): Promise<Thread[]> {
-  const names = await displayNames(db, threads.map((thread) => thread.userId));
+  const names = await displayNames(
+    db,
+    threads.map((thread) => thread.userId),
+  );
   return threads.map((thread) => ({ ...thread, userName: names.get(thread.userId) ?? '' }));
 }
 
@@ -19,7 +22,11 @@ async function withName(db: Database, thread: ThreadRow): Promise<Thread> {
   return found((await withNames(db, [thread]))[0]);
 }
 
-async function listThreads(db: Database, which: SQL | undefined, { cursor, limit }: PageRequest): Promise<Page<Thread>> {
+async function listThreads(
+  db: Database,
+  which: SQL | undefined,
+  { cursor, limit }: PageRequest,
+): Promise<Page<Thread>> {
   const { after, order } = newestFirst(supportThreads.lastMessageAt, supportThreads.id, cursor);
   const rows = await db
     .select()
@@ -65,6 +72,9 @@ export const supportRoutes: Route[] = [
   }),
 
   route('PATCH /operator/support/threads/:id', async ({ context, params, body }) =>
-    withName(context.db, await transact(context, (work) => setThreadStatus(work, params.id, body.status))),
+    withName(
+      context.db,
+      await transact(context, (work) => setThreadStatus(work, params.id, body.status)),
+    ),
   ),
 ];

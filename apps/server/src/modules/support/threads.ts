@@ -33,7 +33,12 @@ function announce(work: Work, thread: ThreadRow, fromOperator: boolean): void {
   work.tell('operators', news);
 }
 
-async function append(work: Work, thread: ThreadRow, sender: Viewer, body: string): Promise<MessageRow> {
+async function append(
+  work: Work,
+  thread: ThreadRow,
+  sender: Viewer,
+  body: string,
+): Promise<MessageRow> {
   const fromOperator = sender.id !== thread.userId;
   const [message] = await work.db
     .insert(supportMessages)
@@ -66,7 +71,12 @@ export async function startThread(
   return thread;
 }
 
-export async function addMessage(work: Work, viewer: Viewer, threadId: string, body: string): Promise<MessageRow> {
+export async function addMessage(
+  work: Work,
+  viewer: Viewer,
+  threadId: string,
+  body: string,
+): Promise<MessageRow> {
   const thread = await readableThread(work.db, viewer, threadId);
   const message = await append(work, thread, viewer, body);
   await work.db
@@ -82,7 +92,11 @@ export async function addMessage(work: Work, viewer: Viewer, threadId: string, b
   return message;
 }
 
-export async function setThreadStatus(work: Work, threadId: string, status: ThreadRow['status']): Promise<ThreadRow> {
+export async function setThreadStatus(
+  work: Work,
+  threadId: string,
+  status: ThreadRow['status'],
+): Promise<ThreadRow> {
   const [row] = await work.db
     .update(supportThreads)
     .set({ status })
