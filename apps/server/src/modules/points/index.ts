@@ -9,3 +9,5 @@ export {
   type Holder,
 } from './ledger';
 export { pointsBalances, pointsEntries } from './tables';
+export { pointsRoutes } from './routes';
+export { listPointsEntries, pointsByCountry, pointsByMonth, positionIn } from './statement';

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { check, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { column } from '../../platform/database/columns';
 import { users } from '../accounts/tables';
+import { orders } from '../orders/tables';
 
 /** Kept by the trigger on `points_entries`. The ledger's sum is `earned - spent`. */
 export const pointsBalances = pgTable(
@@ -37,7 +38,9 @@ export const pointsEntries = pgTable(
     reason: text({ enum: ['purchase', 'review', 'redeem', 'reversal'] }).notNull(),
     /** The order, the refund, or for a review its order item, which outlives the review. */
     sourceId: uuid().notNull(),
-    orderId: uuid().notNull(),
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
     refundId: uuid(),
     reviewId: uuid(),
     at: column.instant().notNull(),

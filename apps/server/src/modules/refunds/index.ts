@@ -12,3 +12,4 @@ export {
   refundsOfOrder,
 } from './lifecycle';
 export { refunds, type Refund } from './tables';
+export { refundRoutes } from './routes';

@@ -8,12 +8,15 @@ import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { column } from '../../platform/database/columns';
 import { users } from '../accounts/tables';
+import { orders } from '../orders/tables';
 
 export const refunds = pgTable(
   'refunds',
   {
     id: column.id(),
-    orderId: uuid().notNull(),
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
     userId: uuid().notNull(),
     sellerId: uuid().notNull(),
     country: column.country().notNull(),

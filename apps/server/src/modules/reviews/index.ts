@@ -1,2 +1,4 @@
 export { reviewsOfOrder } from './lists';
 export { reviews } from './tables';
+export { reviewRoutes } from './routes';
+export { writeReview } from './writing';

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { column } from '../../platform/database/columns';
 import { users } from '../accounts/tables';
+import { orderItems } from '../orders/tables';
 
 export const reviews = pgTable(
   'reviews',
@@ -10,7 +11,10 @@ export const reviews = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    orderItemId: uuid().notNull().unique('reviews_one_per_item'),
+    orderItemId: uuid()
+      .notNull()
+      .unique('reviews_one_per_item')
+      .references(() => orderItems.id),
     orderId: uuid().notNull(),
     sellerId: uuid().notNull(),
     /** Null for a booking or tickets, which rate only their seller. */

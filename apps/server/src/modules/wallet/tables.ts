@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { column } from '../../platform/database/columns';
 import { users } from '../accounts/tables';
+import { orders } from '../orders/tables';
 
 /** Kept by the trigger on `wallet_entries`. */
 export const walletBalances = pgTable(
@@ -32,7 +33,7 @@ export const walletEntries = pgTable(
     reason: text({ enum: ['refund', 'payment', 'topup'] }).notNull(),
     /** The refund, the order or the top-up. */
     sourceId: uuid().notNull(),
-    orderId: uuid(),
+    orderId: uuid().references(() => orders.id),
     at: column.instant().notNull(),
   },
   (table) => [

@@ -1,0 +1,55 @@
+import { countries } from '@city-market/core/countries';
+import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
+import type { Database } from '../../platform/database/connection';
+import { toPage, type Page, type PageRequest } from '../../platform/database/paging';
+import { route, type Route } from '../../platform/http/route';
+import { orders } from '../orders';
+import { positionIn, type Holder } from '../points';
+import { walletBalances, walletEntries } from './tables';
+
+type Entry = typeof walletEntries.$inferSelect & {
+  orderReference: string | null;
+  sellerName: string | null;
+};
+
+async function listEntries(db: Database, holder: Holder, page: PageRequest): Promise<Page<Entry>> {
+  const before = positionIn(page.cursor);
+  const rows = await db
+    .select({
+      ...getTableColumns(walletEntries),
+      orderReference: orders.reference,
+      sellerName: orders.sellerName,
+    })
+    .from(walletEntries)
+    .leftJoin(orders, eq(orders.id, walletEntries.orderId))
+    .where(
+      and(
+        eq(walletEntries.userId, holder.userId),
+        eq(walletEntries.country, holder.country),
+        before ? lt(walletEntries.position, before) : undefined,
+      ),
+    )
+    .orderBy(desc(walletEntries.position))
+    .limit(page.limit + 1);
+  return toPage(rows, page.limit, (row) => [row.position]);
+}
+
+export const walletRoutes: Route[] = [
+  route('GET /wallet', async ({ context: { db }, viewer: { id: userId, country }, query }) => {
+    const [entries, held] = await Promise.all([
+      listEntries(db, { userId, country }, query),
+      db
+        .select({ country: walletBalances.country, balanceMinor: walletBalances.balanceMinor })
+        .from(walletBalances)
+        .where(eq(walletBalances.userId, userId))
+        .orderBy(walletBalances.country),
+    ]);
+    return {
+      ...entries,
+      country,
+      currency: countries[country].currency,
+      balanceMinor: held.find((row) => row.country === country)?.balanceMinor ?? 0,
+      otherCountries: held.filter((row) => row.country !== country && row.balanceMinor > 0),
+    };
+  }),
+];
