@@ -1,12 +1,11 @@
 import type { BasketPreview, CartItem, PreviewGroup } from '@city-market/core/api/checkout';
 import type { CountryCode } from '@city-market/core/countries';
 import { sumOf, type Basket } from '@city-market/core/pricing';
-import { and, eq, inArray } from 'drizzle-orm';
 import { pointsBalance } from '../../modules/points';
-import { sellers } from '../../modules/sellers';
+import type { SellerRow } from '../../modules/sellers';
 import { walletBalance } from '../../modules/wallet';
 import type { Context } from '../../platform/context';
-import type { Database } from '../../platform/database/connection';
+import { statement } from '../../platform/database/statement';
 import { readSelection, type Line, type Selection } from './selection';
 
 export interface Buyer {
@@ -15,21 +14,11 @@ export interface Buyer {
   country: CountryCode;
 }
 
-const termColumns = {
-  id: sellers.id,
-  ownerId: sellers.ownerId,
-  name: sellers.name,
-  lat: sellers.lat,
-  lng: sellers.lng,
-  deliveryFeeMinor: sellers.deliveryFeeMinor,
-  freeDeliveryFromMinor: sellers.freeDeliveryFromMinor,
-  deliveryRadiusKm: sellers.deliveryRadiusKm,
-  deliveryMinutes: sellers.deliveryMinutes,
-  paused: sellers.paused,
-  transferAlias: sellers.transferAlias,
-};
-
-type SellerTerms = Pick<typeof sellers.$inferSelect, keyof typeof termColumns>;
+type SellerTerms = PreviewGroup['seller'] &
+  Pick<
+    SellerRow,
+    'ownerId' | 'deliveryFeeMinor' | 'freeDeliveryFromMinor' | 'paused' | 'transferAlias'
+  >;
 
 export interface Group extends PreviewGroup {
   seller: SellerTerms;
@@ -43,20 +32,16 @@ export interface FullBasket extends Basket {
   gone: string[];
 }
 
-async function sellersOnShow(
-  db: Database,
-  country: CountryCode,
-  ids: string[],
-): Promise<SellerTerms[]> {
-  if (ids.length === 0) return [];
-  const rows = await db
-    .select(termColumns)
-    .from(sellers)
-    .where(
-      and(inArray(sellers.id, ids), eq(sellers.country, country), eq(sellers.status, 'verified')),
-    );
-  return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-}
+/** In the order of `ids`, which is the cart's. */
+const sellersOnShow = statement<{ ids: string[]; country: CountryCode }, SellerTerms>(
+  { ids: 'uuid[]', country: 'text' },
+  `SELECT id, name, lat, lng, paused, owner_id AS "ownerId", transfer_alias AS "transferAlias",
+     delivery_fee_minor::float8 AS "deliveryFeeMinor", delivery_minutes AS "deliveryMinutes",
+     free_delivery_from_minor::float8 AS "freeDeliveryFromMinor",
+     delivery_radius_km AS "deliveryRadiusKm"
+   FROM sellers WHERE id = ANY ($ids) AND country = $country AND status = 'verified'
+   ORDER BY array_position($ids, id)`,
+);
 
 function obstacleAt(seller: SellerTerms, buyer: Buyer): Group['obstacle'] {
   if (seller.ownerId === buyer.userId) return 'own_business';
@@ -85,7 +70,7 @@ export async function readBasket(
   const { userId, country } = buyer;
   const selection = await readSelection(db, clock.now(), items);
   const onSale = selection.lines.filter((line) => line.active);
-  const shown = await sellersOnShow(db, country, [...new Set(onSale.map((line) => line.sellerId))]);
+  const shown = await sellersOnShow(db, { ids: onSale.map((line) => line.sellerId), country });
   const groups = shown.map((seller) => {
     const lines = onSale.filter((line) => line.sellerId === seller.id);
     return groupOf(seller, lines, selection.kind === 'goods', buyer);

@@ -4,19 +4,6 @@ import type { Work } from '../../platform/database/transaction';
 import { found } from '../../platform/http/api-error';
 import { checkouts, orders, type CheckoutRow, type OrderRow } from './tables';
 
-/**
- * Stores a checkout unless its key is taken. While another transaction holds the key this waits,
- * and gets the key only if that one rolls back.
- */
-export async function claimCheckout(work: Work, checkout: CheckoutRow): Promise<boolean> {
-  const claimed = await work.db
-    .insert(checkouts)
-    .values(checkout)
-    .onConflictDoNothing()
-    .returning({ id: checkouts.id });
-  return claimed.length > 0;
-}
-
 export async function checkoutWithKey(
   db: Database,
   shopperId: string,

@@ -1,16 +1,14 @@
 export {
   checkoutWithKey,
-  claimCheckout,
   findCheckout,
   lockCheckout,
   ordersOfCheckout,
 } from './checkouts';
 export { spanOfDays } from './days';
+export { addOrders, claimCheckout, countUnpaidHolds } from './placing';
 export { expectedCompletion, presentOrder, presentOrders, type OrderReply } from './present';
 export {
-  addOrders,
   countOpenOrders,
-  countUnpaidHolds,
   eraseOrderDetails,
   findOrder,
   itemsOf,

@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Database } from '../../platform/database/connection';
 import type { Work } from '../../platform/database/transaction';
 import { found } from '../../platform/http/api-error';
@@ -12,14 +12,6 @@ import {
 } from './tables';
 
 export type OrderChanges = Partial<OrderRow>;
-
-export async function addOrders(
-  work: Work,
-  rows: { orders: OrderRow[]; items: OrderItemRow[] },
-): Promise<void> {
-  await work.db.insert(orders).values(rows.orders);
-  await work.db.insert(orderItems).values(rows.items);
-}
 
 export async function findOrder(db: Database, id: string): Promise<OrderRow | undefined> {
   const [order] = await db.select().from(orders).where(eq(orders.id, id));
@@ -58,26 +50,6 @@ export async function unfinishedOrdersOfEvent(db: Database, eventId: string): Pr
     .from(orders)
     .where(and(eq(orders.eventId, eventId), isUnfinished));
   return rows.map((row) => row.id);
-}
-
-/**
- * Orders that keep stock from other shoppers with nothing paid and nobody having agreed to them.
- * A shop can reject cash orders on sight, so those count only at the shops being ordered from.
- */
-export function countUnpaidHolds(
-  db: Database,
-  shopperId: string,
-  sellerIds: string[],
-): Promise<number> {
-  return db.$count(
-    orders,
-    and(
-      eq(orders.shopperId, shopperId),
-      isUnfinished,
-      sql`status in ('pending_payment', 'placed') and paid_minor = 0`,
-      or(ne(orders.paymentMethod, 'cash'), inArray(orders.sellerId, sellerIds)),
-    ),
-  );
 }
 
 /** Orders still under way that a person has a part in, as shopper or as seller. */
