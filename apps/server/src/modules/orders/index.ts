@@ -1,9 +1,4 @@
-export {
-  checkoutWithKey,
-  findCheckout,
-  lockCheckout,
-  ordersOfCheckout,
-} from './checkouts';
+export { checkoutWithKey, findCheckout, lockCheckout, ordersOfCheckout } from './checkouts';
 export { spanOfDays } from './days';
 export { addOrders, claimCheckout, countUnpaidHolds } from './placing';
 export { expectedCompletion, presentOrder, presentOrders, type OrderReply } from './present';
