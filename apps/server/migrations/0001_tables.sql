@@ -150,6 +150,7 @@ CREATE TABLE "products" (
 	"condition" text NOT NULL,
 	"price_minor" bigint NOT NULL,
 	"sale_price_minor" bigint,
+	"effective_price_minor" bigint GENERATED ALWAYS AS (coalesce(sale_price_minor, price_minor)) STORED NOT NULL,
 	"stock" integer NOT NULL,
 	"photos" text[] NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,

@@ -40,10 +40,10 @@ BEGIN
   )
   SELECT
     p.id, p.seller_id, s.country, s.city, p.category, p.subcategory, p.condition, p.title_key,
-    coalesce(p.sale_price_minor, p.price_minor),
+    p.effective_price_minor,
     p.sale_price_minor IS NOT NULL,
     p.stock > 0,
-    coalesce((p.price_minor - p.sale_price_minor) * 10000 / p.price_minor, 0),
+    (p.price_minor - p.effective_price_minor) * 10000 / p.price_minor,
     p.rating_hundredths * 1000000 + least(p.rating_count, 999999),
     array_to_tsvector(ARRAY(
       SELECT s.country || word

@@ -20,7 +20,8 @@ export function percentOff(product: Priced): number {
   return Math.floor((saving * 100) / product.priceMinor);
 }
 
-const lowStock = 5;
+/** At or below this, a card says how many are left. */
+export const lowStock = 5;
 
 export function stockLevel(stock: number): 'sold_out' | 'low' | 'plenty' {
   if (stock <= 0) return 'sold_out';

@@ -23,7 +23,7 @@ export interface StockLine {
 const readLines = statement<{ ids: string[] }, ProductLine>(
   { ids: 'uuid[]' },
   `SELECT id, seller_id AS "sellerId", title, photos[1] AS photo, stock, active,
-     coalesce(sale_price_minor, price_minor)::float8 AS "unitPriceMinor"
+     effective_price_minor::float8 AS "unitPriceMinor"
    FROM products WHERE id = ANY ($ids)`,
 );
 
@@ -40,12 +40,14 @@ const moveStock = statement<{ ids: string[]; changes: number[] }, { id: string }
    RETURNING id`,
 );
 
-/** Takes every line's stock, or throws `out_of_stock` with the `productIds` that fell short. */
+/** Takes every line's stock, or throws `out_of_stock` naming the first line that fell short. */
 export async function reserveStock(work: Work, lines: StockLine[]): Promise<void> {
   const ids = lines.map((line) => line.id);
   const moved = await moveStock(work.db, { ids, changes: lines.map((line) => -line.qty) });
-  const productIds = ids.filter((id) => !moved.some((row) => row.id === id));
-  if (productIds.length > 0) throw new ApiError('out_of_stock', { productIds });
+  const refId = ids.find((id) => !moved.some((row) => row.id === id));
+  if (refId === undefined) return;
+  const [short] = await readProductLines(work.db, [refId]);
+  throw new ApiError('out_of_stock', { refId, available: short?.stock ?? 0 });
 }
 
 export async function releaseStock(work: Work, lines: StockLine[]): Promise<void> {

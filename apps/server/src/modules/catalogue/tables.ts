@@ -35,6 +35,10 @@ export const products = pgTable(
     ...classification(),
     priceMinor: column.amount().notNull(),
     salePriceMinor: column.amount(),
+    effectivePriceMinor: column
+      .amount()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(sale_price_minor, price_minor)`),
     stock: integer().notNull(),
     photos: text().array().notNull(),
     active: boolean().notNull().default(true),
