@@ -1,0 +1,115 @@
+import type { CityEvent } from '@city-market/core/api/events';
+import { eventRunsMs } from '@city-market/core/tickets';
+import { minuteMs } from '@city-market/core/zoned-time';
+import { useState, type ReactNode } from 'react';
+import { changedFields } from '@/components/listings/changed-fields';
+import { EndingButton } from '@/components/listings/ending-button';
+import { Form, FormError, SubmitButton } from '@/components/ui/form/form';
+import { useRules } from '@/components/ui/form/rules';
+import { useForm } from '@/components/ui/form/use-form';
+import { goBack } from '@/components/ui/go-back';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { toast } from '@/components/ui/toast';
+import {
+  cancelEvent,
+  createEvent,
+  deleteEvent,
+  updateEvent,
+  useOwnEvent,
+} from '@/hooks/seller-events';
+import { useServerNow } from '@/hooks/server-now';
+import { commonMessages } from '@/i18n/messages/common';
+import { sellerEventMessages } from '@/i18n/messages/seller-events';
+import { useMessages } from '@/i18n/use-messages';
+import { useCountry } from '@/stores/preferences';
+import { EventFields } from './event-fields';
+import { blankEvent, eventBody, eventSchema, eventValues } from './event-values';
+import { OwnEventCard } from './own-event-card';
+
+const list = '/seller/events';
+
+function hasSales(event: CityEvent | undefined): boolean {
+  return event?.ticketTypes.some((type) => type.sold > 0) ?? false;
+}
+
+/** While people hold tickets the only way out is to cancel and refund them. */
+function EndEvent({ event }: { event: CityEvent }): ReactNode {
+  const t = useMessages(sellerEventMessages);
+  const isOver = Date.parse(event.startsAt) + eventRunsMs <= useServerNow(minuteMs);
+  if (hasSales(event) && event.status !== 'cancelled' && !isOver) {
+    return (
+      <EndingButton
+        label={t('cancelEvent')}
+        question={{ title: t('cancelTitle'), message: t('cancelHint'), cancel: t('keepEvent') }}
+        run={() => cancelEvent(event.id)}
+      />
+    );
+  }
+  return (
+    <EndingButton
+      label={t('deleteEvent')}
+      question={{ title: t('deleteTitle'), message: t('deleteHint') }}
+      run={() => deleteEvent(event.id)}
+      onDone={() => goBack(list)}
+    />
+  );
+}
+
+function EventForm({ event }: { event?: CityEvent }): ReactNode {
+  const t = useMessages(sellerEventMessages);
+  const common = useMessages(commonMessages);
+  const country = useCountry();
+  const [initialValues] = useState(event ? eventValues(event) : blankEvent);
+  const form = useForm({
+    initialValues,
+    schema: eventSchema(useRules(), country),
+    onSubmit: (values) => {
+      const body = eventBody(values, country);
+      if (!event) return createEvent(body);
+      return updateEvent(event.id, changedFields(eventBody(initialValues, country), body));
+    },
+    onDone: () => {
+      toast.success(common('saved'));
+      goBack(list);
+    },
+  });
+  const footer = (
+    <>
+      <FormError />
+      <SubmitButton label={common('save')} />
+    </>
+  );
+
+  return (
+    <Form form={form} guard>
+      <Screen form title={t(event ? 'editEvent' : 'addEvent')} footer={footer}>
+        <EventFields hasSales={hasSales(event)} />
+        {event && <EndEvent event={event} />}
+      </Screen>
+    </Form>
+  );
+}
+
+/** An event that has started or was cancelled can no longer be edited. */
+function SavedEvent({ id }: { id: string }): ReactNode {
+  const t = useMessages(sellerEventMessages);
+  const query = useOwnEvent(id);
+  if (query.data?.status === 'upcoming') return <EventForm event={query.data} />;
+  return (
+    <Screen title={t('event')}>
+      <QueryState query={query}>
+        {(event) => (
+          <>
+            <OwnEventCard event={event} />
+            <EndEvent event={event} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+export function EventEditor({ id }: { id: string }): ReactNode {
+  return id === 'new' ? <EventForm /> : <SavedEvent id={id} />;
+}

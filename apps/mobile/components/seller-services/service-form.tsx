@@ -1,0 +1,122 @@
+import type { Service } from '@city-market/core/api/bookings';
+import { serviceTypeNames, serviceTypes } from '@city-market/core/service-types';
+import { useState, type ReactNode } from 'react';
+import { EndingButton } from '@/components/listings/ending-button';
+import { changedFields } from '@/components/listings/changed-fields';
+import { FormPhotos } from '@/components/uploads/form-photos';
+import { CardSection } from '@/components/ui/card-section';
+import {
+  FormAmount,
+  FormSelect,
+  FormSwitch,
+  FormText,
+  FormWhole,
+} from '@/components/ui/form/fields';
+import { Form, FormError, SubmitButton } from '@/components/ui/form/form';
+import { useRules } from '@/components/ui/form/rules';
+import { useForm } from '@/components/ui/form/use-form';
+import { goBack } from '@/components/ui/go-back';
+import { Notice } from '@/components/ui/notice';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { toast } from '@/components/ui/toast';
+import {
+  createService,
+  deleteService,
+  updateService,
+  useOwnService,
+} from '@/hooks/seller-services';
+import { commonMessages } from '@/i18n/messages/common';
+import { sellerServiceMessages } from '@/i18n/messages/seller-services';
+import { useMessages } from '@/i18n/use-messages';
+import { useCountry, useLanguage } from '@/stores/preferences';
+import { ClosedDatesField, WeeklyHoursField } from './hours-fields';
+import { blankService, serviceBody, serviceSchema, serviceValues } from './service-values';
+
+const list = '/seller/services';
+
+function ServiceFields(): ReactNode {
+  const t = useMessages(sellerServiceMessages);
+  const language = useLanguage();
+  const types = serviceTypes.map((value) => ({ value, label: serviceTypeNames[value][language] }));
+  return (
+    <>
+      <CardSection icon="document-text-outline" title={t('details')}>
+        <FormText name="title" label={t('title')} />
+        <FormSelect name="type" label={t('type')} options={types} />
+        <FormText name="description" label={t('description')} multiline optional />
+        <FormPhotos name="photos" optional />
+        <FormSwitch name="atHome" label={t('atHome')} hint={t('atHomeHint')} />
+      </CardSection>
+      <CardSection icon="pricetag-outline" title={t('appointment')}>
+        <FormAmount name="priceMinor" label={t('price')} />
+        <FormWhole name="durationMin" label={t('duration')} suffix={t('minutes')} />
+        <FormWhole name="capacity" label={t('capacity')} />
+      </CardSection>
+      <CardSection icon="time-outline" title={t('hours')}>
+        <WeeklyHoursField name="hours" />
+      </CardSection>
+      <CardSection icon="calendar-clear-outline" title={t('closedDates')}>
+        <ClosedDatesField name="closedDates" />
+      </CardSection>
+    </>
+  );
+}
+
+function ServiceForm({ service }: { service?: Service }): ReactNode {
+  const t = useMessages(sellerServiceMessages);
+  const common = useMessages(commonMessages);
+  const country = useCountry();
+  const [initialValues] = useState(service ? serviceValues(service) : blankService);
+  const form = useForm({
+    initialValues,
+    schema: serviceSchema(useRules(), t('noSlotFits')),
+    onSubmit: (values) => {
+      const body = serviceBody(values, country);
+      if (!service) return createService(body);
+      return updateService(service.id, changedFields(serviceBody(initialValues, country), body));
+    },
+    onDone: () => {
+      toast.success(common('saved'));
+      goBack(list);
+    },
+  });
+  const footer = (
+    <>
+      <FormError />
+      <SubmitButton label={common('save')} />
+    </>
+  );
+
+  return (
+    <Form form={form} guard>
+      <Screen form title={t(service ? 'editService' : 'addService')} footer={footer}>
+        {service && <Notice tint="info">{t('bookingsKept')}</Notice>}
+        <ServiceFields />
+        {service && (
+          <EndingButton
+            label={t('deleteService')}
+            question={{ title: t('deleteTitle'), message: t('deleteHint') }}
+            run={() => deleteService(service.id)}
+            onDone={() => goBack(list)}
+          />
+        )}
+      </Screen>
+    </Form>
+  );
+}
+
+function SavedServiceForm({ id }: { id: string }): ReactNode {
+  const t = useMessages(sellerServiceMessages);
+  const query = useOwnService(id);
+  if (query.data) return <ServiceForm service={query.data} />;
+  return (
+    <Screen title={t('editService')}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}
+
+export function ServiceEditor({ id }: { id: string }): ReactNode {
+  return id === 'new' ? <ServiceForm /> : <SavedServiceForm id={id} />;
+}
