@@ -1,3 +1,4 @@
+import { presentRefund } from '../../modules/refunds';
 import { transact } from '../../platform/database/transaction';
 import { route, type Route } from '../../platform/http/route';
 import { decideRefund, recordRepayment } from './decide';
@@ -5,12 +6,14 @@ import { requestRefund } from './request';
 
 export const refundFlowRoutes: Route[] = [
   route('POST /refunds', ({ context, viewer, body }) =>
-    transact(context, (work) => requestRefund(work, viewer.id, body)),
+    transact(context, (work) => requestRefund(work, viewer.id, body)).then(presentRefund),
   ),
   route('POST /operator/refunds/:id/decision', ({ context, viewer, params, body }) =>
-    transact(context, (work) => decideRefund(work, viewer.id, params.id, body)),
+    transact(context, (work) => decideRefund(work, viewer.id, params.id, body)).then(presentRefund),
   ),
   route('POST /operator/refunds/:id/repayment', ({ context, viewer, params, body }) =>
-    transact(context, (work) => recordRepayment(work, viewer.id, params.id, body.note)),
+    transact(context, (work) => recordRepayment(work, viewer.id, params.id, body.note)).then(
+      presentRefund,
+    ),
   ),
 ];

@@ -10,4 +10,10 @@ export {
 } from './ledger';
 export { pointsBalances, pointsEntries } from './tables';
 export { pointsRoutes } from './routes';
-export { listPointsEntries, pointsByCountry, pointsByMonth, positionIn } from './statement';
+export {
+  ledgerPage,
+  listPointsEntries,
+  pointsByCountry,
+  pointsByMonth,
+  positionIn,
+} from './statement';

@@ -1,8 +1,10 @@
+import type { Routes } from '@city-market/core/api/contract';
 import type { PointsMonth } from '@city-market/core/api/points';
+import type { Held } from '@city-market/core/api/route';
 import { countries, type CountryCode } from '@city-market/core/countries';
 import type { PointsEffect } from '@city-market/core/points';
 import { instantAt, wallClock } from '@city-market/core/zoned-time';
-import { and, desc, eq, getTableColumns, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../platform/database/connection';
 import { readCursor, toPage, type Page, type PageRequest } from '../../platform/database/paging';
@@ -12,11 +14,7 @@ import { pointsBalances, pointsEntries } from './tables';
 
 const chartMonths = 6;
 
-type Entry = typeof pointsEntries.$inferSelect & {
-  orderReference: string;
-  sellerName: string;
-  itemTitle: string | null;
-};
+type Entry = Held<Routes['GET /points']['reply']>['items'][number];
 
 function heldBy({ userId, country }: Holder): SQL | undefined {
   return and(eq(pointsEntries.userId, userId), eq(pointsEntries.country, country));
@@ -25,6 +23,14 @@ function heldBy({ userId, country }: Holder): SQL | undefined {
 /** Both ledgers page by an entry's place in line, so the balances always read in sequence. */
 export function positionIn(cursor: string | undefined): number | undefined {
   return readCursor(cursor, z.tuple([z.int32().min(1)]))?.[0];
+}
+
+export function ledgerPage<Row extends { position: number }>(
+  rows: Row[],
+  limit: number,
+): Page<Omit<Row, 'position'>> {
+  const page = toPage(rows, limit, (row) => [row.position]);
+  return { ...page, items: page.items.map(({ position: _pageKey, ...entry }) => entry) };
 }
 
 export function pointsByCountry(
@@ -45,9 +51,13 @@ export async function listPointsEntries(
   { cursor, limit, effect }: PageRequest & { effect?: PointsEffect },
 ): Promise<Page<Entry>> {
   const before = positionIn(cursor);
+  const { id, userId, delta, reason, orderId, reviewId, refundId, at, balanceAfter } =
+    pointsEntries;
   const rows = await db
     .select({
-      ...getTableColumns(pointsEntries),
+      ...{ id, userId, delta, reason, orderId, reviewId, refundId, at, balanceAfter },
+      effect: pointsEntries.effect,
+      position: pointsEntries.position,
       orderReference: orders.reference,
       sellerName: orders.sellerName,
       itemTitle: orderItems.titleSnapshot,
@@ -64,7 +74,7 @@ export async function listPointsEntries(
     )
     .orderBy(desc(pointsEntries.position))
     .limit(limit + 1);
-  return toPage(rows, limit, (row) => [row.position]);
+  return ledgerPage(rows, limit);
 }
 
 function recentMonths(now: Date, timeZone: string): string[] {

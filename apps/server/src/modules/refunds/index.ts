@@ -12,4 +12,5 @@ export {
   refundsOfOrder,
 } from './lifecycle';
 export { refunds, type Refund } from './tables';
+export { presentRefund } from './present';
 export { refundRoutes } from './routes';

@@ -1,9 +1,10 @@
 import { countries, type CountryCode } from '@city-market/core/countries';
 import type { RefundChannel, RefundDestination, RefundStatus } from '@city-market/core/refunds';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../platform/database/connection';
 import type { Work } from '../../platform/database/transaction';
 import { found } from '../../platform/http/api-error';
+import { presentRefund, type RefundReply } from './present';
 import { refunds, type Refund } from './tables';
 
 // Whoever writes a refund holds its order's lock, which is what keeps the sums within the payment.
@@ -65,9 +66,9 @@ export async function findRefund(db: Database, id: string): Promise<Refund | und
   return refund;
 }
 
-export function refundsOfOrder(db: Database, orderId: string): Promise<Refund[]> {
+export function refundsOfOrder(db: Database, orderId: string): Promise<RefundReply[]> {
   return db
-    .select()
+    .select(presentRefund(getTableColumns(refunds)))
     .from(refunds)
     .where(eq(refunds.orderId, orderId))
     .orderBy(desc(refunds.createdAt), desc(refunds.id));

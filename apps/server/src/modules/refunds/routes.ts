@@ -6,16 +6,18 @@ import { newestFirst, readCursor, toPage } from '../../platform/database/paging'
 import { route, type Route } from '../../platform/http/route';
 import { users } from '../accounts';
 import { orders } from '../orders';
+import { presentRefund } from './present';
 import { refunds } from './tables';
 
 const listed = {
-  ...getTableColumns(refunds),
+  ...presentRefund(getTableColumns(refunds)),
   orderReference: orders.reference,
   sellerName: orders.sellerName,
 };
 
 const queued = {
   ...listed,
+  failedAttempts: refunds.failedAttempts,
   shopper: { name: users.name, phone: users.phone, email: users.email },
   order: {
     kind: orders.kind,

@@ -1,22 +1,23 @@
+import type { Routes } from '@city-market/core/api/contract';
+import type { Held } from '@city-market/core/api/route';
 import { countries } from '@city-market/core/countries';
-import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
+import { and, desc, eq, lt } from 'drizzle-orm';
 import type { Database } from '../../platform/database/connection';
-import { toPage, type Page, type PageRequest } from '../../platform/database/paging';
+import type { Page, PageRequest } from '../../platform/database/paging';
 import { route, type Route } from '../../platform/http/route';
 import { orders } from '../orders';
-import { positionIn, type Holder } from '../points';
+import { ledgerPage, positionIn, type Holder } from '../points';
 import { walletBalances, walletEntries } from './tables';
 
-type Entry = typeof walletEntries.$inferSelect & {
-  orderReference: string | null;
-  sellerName: string | null;
-};
+type Entry = Held<Routes['GET /wallet']['reply']>['items'][number];
 
 async function listEntries(db: Database, holder: Holder, page: PageRequest): Promise<Page<Entry>> {
   const before = positionIn(page.cursor);
+  const { id, userId, deltaMinor, reason, orderId, at, balanceAfterMinor, position } =
+    walletEntries;
   const rows = await db
     .select({
-      ...getTableColumns(walletEntries),
+      ...{ id, userId, deltaMinor, reason, orderId, at, balanceAfterMinor, position },
       orderReference: orders.reference,
       sellerName: orders.sellerName,
     })
@@ -31,7 +32,7 @@ async function listEntries(db: Database, holder: Holder, page: PageRequest): Pro
     )
     .orderBy(desc(walletEntries.position))
     .limit(page.limit + 1);
-  return toPage(rows, page.limit, (row) => [row.position]);
+  return ledgerPage(rows, page.limit);
 }
 
 export const walletRoutes: Route[] = [
