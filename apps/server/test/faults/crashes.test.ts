@@ -63,7 +63,9 @@ it(`loses nothing in ${plan.operations} operations, ${plan.kills} server kills a
   onTestFinished(() => fleet.stop());
   await fleet.start();
   const { market, stocked, shoppers } = await openMarket(new Scene(fleet.guestOf(0)));
+  // Earning the points moved the sandbox's clock, which the other server takes a moment to read.
   const began = await fleet.guestOf(0).now();
+  while ((await fleet.guestOf(1).now()) < began) await setTimeout(100);
 
   const told = new Acknowledged();
   let calm = false;
