@@ -34,7 +34,7 @@ export function Pager<Item>({
       }}
     >
       {items.map((item, position) => (
-        <View key={position} style={{ width }}>
+        <View key={position} className="grow" style={{ width }}>
           {renderItem(item, position)}
         </View>
       ))}

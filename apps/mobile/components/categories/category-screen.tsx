@@ -38,6 +38,7 @@ function Subcategories({
   const stockedFirst = subcategoriesOf(category)
     .map((shelf) => ({ shelf, count: countIn(counts, shelf) }))
     .sort((first, second) => isDeadEnd(first.count) - isDeadEnd(second.count));
+  if (stockedFirst[0]?.count === 0) return null;
   return (
     <Rail>
       {stockedFirst.map((tile) => (

@@ -7,11 +7,12 @@ import { goToTab } from '@/services/go-to-tab';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
+import { useProducts } from '@/hooks/products';
 import { filterMessages } from '@/i18n/messages/filters';
 import { productMessages } from '@/i18n/messages/products';
 import { useMessages } from '@/i18n/use-messages';
 import { useLanguage } from '@/stores/preferences';
-import { cleared, type FilterChange } from './filters';
+import { cleared, productQuery, type FilterChange } from './filters';
 import type { Browsing } from './use-browsing';
 
 const changes: Record<WayOut['drop'], FilterChange> = {
@@ -26,10 +27,18 @@ const changes: Record<WayOut['drop'], FilterChange> = {
   q: { q: '' },
 };
 
-/** The server counts a page's own category or sale as a filter, which cannot be dropped there. */
-function isOpen({ drop }: WayOut, { scope }: Browsing): boolean {
-  if (drop === 'filters') return !scope.category && !scope.onSale;
-  return !(drop === 'category' && scope.category) && !(drop === 'onSale' && scope.onSale);
+/** The server takes a page's own category or sale for a filter, but there it cannot be dropped. */
+function useWaysOut({ list, filters, applied, scope }: Browsing): WayOut[] {
+  const locked: Partial<Record<WayOut['drop'], unknown>> = {
+    category: scope.category,
+    onSale: scope.onSale,
+    filters: scope.category ?? scope.onSale,
+  };
+  const ways = list.firstPage?.waysOut?.filter(({ drop }) => !locked[drop]) ?? [];
+  const stuck = ways.length === 0 && applied.length > 0;
+  const unfiltered = useProducts(productQuery({ ...filters, ...cleared }, scope), stuck);
+  const count = unfiltered.isPlaceholderData ? 0 : unfiltered.firstPage?.total;
+  return stuck && count ? [{ drop: 'filters', count }] : ways;
 }
 
 function WayOutRow({
@@ -66,9 +75,9 @@ function WayOutRow({
 /** Never a dead end: what to drop and how much that brings back, or somewhere else to look. */
 export function NoResults({ browsing }: { browsing: Browsing }): ReactNode {
   const t = useMessages(filterMessages);
-  const { filters, applied, scope, list } = browsing;
+  const { filters, applied, scope } = browsing;
   const { q } = filters;
-  const ways = list.firstPage?.waysOut?.filter((way) => isOpen(way, browsing)) ?? [];
+  const ways = useWaysOut(browsing);
   const filtered = applied.length > 0;
   const plain = q
     ? { title: t('noMatchesFor', { q }), hint: t('trySpelling') }

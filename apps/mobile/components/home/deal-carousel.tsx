@@ -27,7 +27,7 @@ function DealBanner({ product }: { product: Product }): ReactNode {
     <Tappable
       role="link"
       onPress={() => openProduct(product)}
-      className={cx('mx-4 min-h-[164px] flex-row gap-2 rounded-3xl p-2', soft)}
+      className={cx('mx-4 min-h-[164px] grow flex-row gap-2 rounded-3xl p-2', soft)}
     >
       <View className="flex-1 justify-center gap-1.5 py-1 ps-2.5">
         <SaleBadge product={product} className="self-start" />
@@ -83,7 +83,7 @@ export function DealCarousel({ deals }: { deals: readonly Product[] }): ReactNod
           setTurns(page);
         }}
         renderItem={(product, page) => (
-          <Eased style={{ transform: [{ scale: page === index ? 1 : 0.94 }] }}>
+          <Eased style={{ flexGrow: 1, transform: [{ scale: page === index ? 1 : 0.94 }] }}>
             <DealBanner product={product} />
           </Eased>
         )}
