@@ -38,7 +38,7 @@ export function translator<Table extends Messages>(
 ): Translate<Table> {
   return (key, ...parameters) => {
     const values: Values = parameters[0] ?? {};
-    const wording = chooseWording(messages[key], language, Number(values.count));
+    const wording = chooseWording(messages[key] as Message, language, Number(values.count));
     return i18n.interpolate(i18n, wording, present(values, language));
   };
 }
