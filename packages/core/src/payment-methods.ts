@@ -1,4 +1,4 @@
-import { countries, type CountryCode } from './countries';
+import { countries } from './countries';
 import { paymentMethods, type PaymentMethod } from './orders';
 import { priceBasket, sumOf, type Basket, type BasketGroup } from './pricing';
 
@@ -22,12 +22,6 @@ export type PaymentTerms = Omit<Basket, 'groups' | 'pointsBalance'> & {
   groups: readonly Pick<BasketGroup, 'acceptsTransfer'>[];
 };
 
-/** Whether the country's provider takes exactly this amount. */
-export function cardTakes(amountMinor: number, country: CountryCode): boolean {
-  const { minimumMinor, stepMinor } = countries[country].card;
-  return amountMinor >= minimumMinor && amountMinor % stepMinor === 0;
-}
-
 /** `orders` carry their totals as this method would charge them. */
 export function obstacleTo(
   method: PaymentMethod,
@@ -47,7 +41,7 @@ export function obstacleTo(
     case 'card': {
       if (!terms.cardOffered) return 'no_card';
       const tooSmall = orders.some((order) => order.totalMinor < card.stepMinor);
-      return tooSmall || !cardTakes(totalMinor, terms.country) ? 'card_minimum' : null;
+      return tooSmall || totalMinor < card.minimumMinor ? 'card_minimum' : null;
     }
   }
 }

@@ -243,6 +243,10 @@ describe('a statement', () => {
     const earlier = { from: '2020-01-01', to: '2020-12-31' };
     const empty = await shop.owner.call('GET /seller/statement', { query: earlier });
     expect(empty.totals.payoutMinor).toBe(0);
+    const forever = { query: { from: '0000-01-01', to: '9999-12-31' } };
+    expect(await shop.owner.refusal('GET /seller/statement', forever)).toMatchObject({
+      status: 400,
+    });
     const backwards = { query: { from: earlier.to, to: earlier.from } };
     expect(await shop.owner.refusal('GET /seller/statement', backwards)).toMatchObject({
       status: 400,

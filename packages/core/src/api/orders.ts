@@ -5,6 +5,7 @@ import { checkoutContract } from './checkout';
 import { idParams, optionalText, pageOf, pageQuery, text } from './fields';
 import { order, orderDetail, queuedOrder } from './order-shapes';
 import type { Access, Contract, Wire } from './route';
+import { day } from './statements';
 
 const shopperTab = z.enum(['active', 'past', 'bookings']);
 export type ShopperTab = Wire<typeof shopperTab>;
@@ -63,7 +64,7 @@ export const ordersContract = {
   'GET /seller/bookings': {
     access: 'seller',
     summary: 'The bookings that start on one of your days, earliest first',
-    query: pageQuery.extend({ date: z.iso.date() }),
+    query: pageQuery.extend({ date: day }),
     reply: pageOf(queuedOrder),
   },
   'GET /operator/orders': {

@@ -18,8 +18,11 @@ const figures = z.object({
 });
 export type StatementFigures = Wire<typeof figures>;
 
+/** Far enough from years 0 and 9999 that the day's ends are times the database can hold. */
+export const day = z.iso.date().regex(/^(19|2\d)/, problem('invalid'));
+
 /** Days in the country's time zone, both included. */
-const days = { from: z.iso.date(), to: z.iso.date() };
+const days = { from: day, to: day };
 const inOrder = ({ from, to }: { from: string; to: string }): boolean => from <= to;
 const backwards = problem('min_above_max', ['from']);
 
