@@ -47,7 +47,6 @@ import decor from '@/assets/shelves/1f56f.webp';
 import cleaning from '@/assets/shelves/1f9fd.webp';
 import tools from '@/assets/shelves/1f9f0.webp';
 import garden from '@/assets/shelves/1fab4.webp';
-import medicines from '@/assets/shelves/1f9ea.webp';
 import vitamins from '@/assets/shelves/1f34a.webp';
 import firstAid from '@/assets/shelves/1fa79.webp';
 import medicalDevices from '@/assets/shelves/1fa7a.webp';
@@ -114,7 +113,7 @@ export const shelfPictures: Readonly<Record<ShelfId, number>> = {
   cleaning,
   tools,
   garden,
-  medicines,
+  medicines: pharmacy,
   vitamins,
   first_aid: firstAid,
   medical_devices: medicalDevices,

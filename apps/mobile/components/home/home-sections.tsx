@@ -47,34 +47,40 @@ export function HomeSections({ home, city }: HomeSectionsProps): ReactNode {
     ),
   );
   return (
-    <View className="-mt-1.5 gap-4">
-      {home ? (
-        <DealCarousel deals={best.slice(0, bannerCount)} />
-      ) : (
-        <Skeleton className="mb-4 h-[164px] rounded-3xl" />
-      )}
-      <View className="gap-1">
-        <SectionHeading
-          title={t('shopByCategory')}
-          onSeeAll={() => router.navigate('/categories')}
+    <View className="-mx-4 -mt-1.5 gap-4">
+      <View className="gap-4 px-4">
+        {home ? (
+          <DealCarousel deals={best.slice(0, bannerCount)} />
+        ) : (
+          <Skeleton className="mb-4 h-[164px] rounded-3xl" />
+        )}
+        <View className="gap-1">
+          <SectionHeading
+            title={t('shopByCategory')}
+            onSeeAll={() => router.navigate('/categories')}
+          />
+          <CategoryGrid counts={home?.categories} city={city} />
+        </View>
+        <ProductRail
+          title={t('moreDeals')}
+          products={best.slice(bannerCount)}
+          onSeeAll={openDeals}
         />
-        <CategoryGrid counts={home?.categories} city={city} />
+        <SellerRail
+          title={categoryText('bestStores')}
+          sellers={home?.topSellers}
+          onSeeAll={() => router.push('/sellers')}
+        />
+        <RecentlyViewed />
+        {firstAisle}
       </View>
-      <ProductRail title={t('moreDeals')} products={best.slice(bannerCount)} onSeeAll={openDeals} />
-      <SellerRail
-        title={categoryText('bestStores')}
-        sellers={home?.topSellers}
-        onSeeAll={() => router.push('/sellers')}
-      />
-      <RecentlyViewed />
-      {firstAisle}
-      <View className="-mx-4 gap-4">
-        <ReviewInvites />
-        <HomeServices />
-        <HomeEvents />
+      <ReviewInvites />
+      <HomeServices />
+      <HomeEvents />
+      <View className="gap-4 px-4">
+        {otherAisles}
+        {home?.productCount !== 0 && <SectionHeading title={t('newIn', { place })} />}
       </View>
-      {otherAisles}
-      {home?.productCount !== 0 && <SectionHeading title={t('newIn', { place })} />}
     </View>
   );
 }
