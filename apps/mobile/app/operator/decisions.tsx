@@ -1,0 +1,1 @@
+export { DecisionsLog as default } from '@/components/operator/decisions-log';

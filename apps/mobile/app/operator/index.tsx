@@ -1,0 +1,1 @@
+export { OperatorHub as default } from '@/components/operator/operator-hub';

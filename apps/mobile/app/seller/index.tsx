@@ -1,0 +1,1 @@
+export { SellerHub as default } from '@/components/business/seller-hub';

@@ -1,0 +1,1 @@
+export { SellerOrderScreen as default } from '@/components/seller-orders/seller-order-screen';

@@ -1,0 +1,1 @@
+export { ProductEditor as default } from '@/components/seller-products/product-editor';

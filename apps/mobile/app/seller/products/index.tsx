@@ -1,0 +1,1 @@
+export { OwnProductList as default } from '@/components/seller-products/own-product-list';

@@ -1,0 +1,2 @@
+import './services/ride/tracker';
+import 'expo-router/entry';
