@@ -1,7 +1,12 @@
 import type { User } from '@city-market/core/api/accounts';
 import type { RequestOf } from '@city-market/core/api/contract';
 import type { Business } from '@city-market/core/api/sellers';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { request } from '@/services/api';
 import { queryClient, refresh } from '@/services/query-client';
 import { usePollInterval } from '@/stores/live';

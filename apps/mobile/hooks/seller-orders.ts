@@ -8,7 +8,8 @@ import { usePaged, type Paged } from './paged';
 export function useSellerOrders(tab: SellerTab): Paged<ReplyOf<'GET /seller/orders'>> {
   return usePaged({
     queryKey: ['orders', 'seller', tab],
-    fetchPage: (cursor, signal) => request('GET /seller/orders', { query: { tab, cursor }, signal }),
+    fetchPage: (cursor, signal) =>
+      request('GET /seller/orders', { query: { tab, cursor }, signal }),
     staleTime: 0,
     refetchInterval: usePollInterval(),
   });

@@ -11,7 +11,8 @@ export type ProductFields = RequestOf<'POST /seller/products'>['body'];
 export function useOwnProducts(filters: OwnProductFilters): Paged<ReplyOf<'GET /seller/products'>> {
   return usePaged({
     queryKey: ['seller', 'products', filters],
-    fetchPage: (cursor, signal) => request('GET /seller/products', { query: { ...filters, cursor }, signal }),
+    fetchPage: (cursor, signal) =>
+      request('GET /seller/products', { query: { ...filters, cursor }, signal }),
     placeholderData: keepPreviousData,
   });
 }

@@ -393,6 +393,7 @@ CREATE TABLE "sellers" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"name" text NOT NULL,
+	"search_key" text NOT NULL,
 	"kind" text NOT NULL,
 	"category" text NOT NULL,
 	"description" text DEFAULT '' NOT NULL,

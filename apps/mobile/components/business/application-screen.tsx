@@ -26,7 +26,13 @@ function Progress({ position }: { position: number }): ReactNode {
   return (
     <View aria-hidden className="flex-row gap-1.5">
       {steps.map(({ name }, index) => (
-        <View key={name} className={cx('h-1.5 flex-1 rounded-full', index <= position ? 'bg-white' : 'bg-white/30')} />
+        <View
+          key={name}
+          className={cx(
+            'h-1.5 flex-1 rounded-full',
+            index <= position ? 'bg-white' : 'bg-white/30',
+          )}
+        />
       ))}
     </View>
   );
@@ -59,7 +65,13 @@ function ApplicationForm({ user, earlier }: { user: User; earlier?: Business }):
     <>
       <FormError />
       <View className="flex-row gap-2">
-        {position > 0 && <Button variant="outline" label={t('previous')} onPress={() => setPosition(position - 1)} />}
+        {position > 0 && (
+          <Button
+            variant="outline"
+            label={t('previous')}
+            onPress={() => setPosition(position - 1)}
+          />
+        )}
         {step.name === 'documents' ? (
           <SubmitButton className="flex-1" label={t('submit')} pointsToErrors={false} />
         ) : (
@@ -70,8 +82,16 @@ function ApplicationForm({ user, earlier }: { user: User; earlier?: Business }):
   );
   return (
     <Form form={form} guard>
-      <Screen form title={t('apply')} subtitle={t('stepOf', { step: position + 1, steps: steps.length })} headerContent={<Progress position={position} />} footer={footer}>
-        {earlier?.reason ? <Notice title={businessText('headline_rejected')}>{earlier.reason}</Notice> : null}
+      <Screen
+        form
+        title={t('apply')}
+        subtitle={t('stepOf', { step: position + 1, steps: steps.length })}
+        headerContent={<Progress position={position} />}
+        footer={footer}
+      >
+        {earlier?.reason ? (
+          <Notice title={businessText('headline_rejected')}>{earlier.reason}</Notice>
+        ) : null}
         <Card className="gap-4">
           <Text variant="heading" heading>
             {t(`step_${step.name}`)}
@@ -98,7 +118,9 @@ export function ApplicationScreen(): ReactNode {
   const t = useMessages(businessFormMessages);
   return (
     <WhenLoaded title={t('apply')} query={useMe()}>
-      {(user) => (user.sellerId === null ? <ApplicationForm user={user} /> : <SecondApplication user={user} />)}
+      {(user) =>
+        user.sellerId === null ? <ApplicationForm user={user} /> : <SecondApplication user={user} />
+      }
     </WhenLoaded>
   );
 }

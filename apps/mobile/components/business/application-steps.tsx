@@ -20,7 +20,11 @@ import { useMessages } from '@/i18n/use-messages';
 import { useLanguage } from '@/stores/preferences';
 import { centreOf, type ApplicationValues } from './application-values';
 
-const kindIcons: Record<SellerKind, IconName> = { store: 'storefront', service: 'cut', events: 'ticket' };
+const kindIcons: Record<SellerKind, IconName> = {
+  store: 'storefront',
+  service: 'cut',
+  events: 'ticket',
+};
 
 /** Organisers are not divided further, so their kind is their category. */
 const eventsCategory = 'events';
@@ -45,11 +49,24 @@ export function BusinessStep(): ReactNode {
       <Field label={t('kind')}>
         <RadioGroup label={t('kind')}>
           {sellerKinds.map((kind) => (
-            <RadioRow key={kind} icon={kindIcons[kind]} label={businessText(`kind_${kind}`)} hint={t(`kindHint_${kind}`)} checked={kind === values.kind} onChange={() => choose(kind)} />
+            <RadioRow
+              key={kind}
+              icon={kindIcons[kind]}
+              label={businessText(`kind_${kind}`)}
+              hint={t(`kindHint_${kind}`)}
+              checked={kind === values.kind}
+              onChange={() => choose(kind)}
+            />
           ))}
         </RadioGroup>
       </Field>
-      {values.kind !== 'events' && <FormSelect name="category" label={t('category')} options={categoryOptions(values.kind, language)} />}
+      {values.kind !== 'events' && (
+        <FormSelect
+          name="category"
+          label={t('category')}
+          options={categoryOptions(values.kind, language)}
+        />
+      )}
     </>
   );
 }
@@ -65,7 +82,9 @@ export function PlaceStep({ countryFixed }: { countryFixed: boolean }): ReactNod
     void setFieldValue('pin', pin);
     placeName.mutate(pin, {
       onSuccess: ({ city, country }) => {
-        void setValues((typed) => (typed.pin === pin && typed.country === country ? { ...typed, city } : typed));
+        void setValues((typed) =>
+          typed.pin === pin && typed.country === country ? { ...typed, city } : typed,
+        );
       },
     });
   }
@@ -78,7 +97,9 @@ export function PlaceStep({ countryFixed }: { countryFixed: boolean }): ReactNod
           label={t('country')}
           hint={t('countryHint')}
           options={countryCodes.map((value) => ({ value, label: countries[value].name[language] }))}
-          onChange={(country) => void setValues({ ...values, country, city: cities[country][0].name.en, pin: null })}
+          onChange={(country) =>
+            void setValues({ ...values, country, city: cities[country][0].name.en, pin: null })
+          }
         />
       )}
       <FormSelect
@@ -99,7 +120,12 @@ export function DocumentsStep(): ReactNode {
   const { values } = useFormikContext<ApplicationValues>();
   return (
     <>
-      <FormPhotos name="docPaths" purpose="document" max={sellerLimits.documents} hint={t('documentsHint')} />
+      <FormPhotos
+        name="docPaths"
+        purpose="document"
+        max={sellerLimits.documents}
+        hint={t('documentsHint')}
+      />
       <FormPhone name="phone" label={t('phone')} hint={t('phoneHint')} country={values.country} />
     </>
   );

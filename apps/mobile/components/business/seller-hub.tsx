@@ -24,11 +24,30 @@ function Invitation(): ReactNode {
   const t = useMessages(businessMessages);
   return (
     <Screen title={t('title')} footer={<Button label={t('start')} onPress={apply} />}>
-      <EmptyState compact icon="storefront-outline" title={t('inviteTitle')} hint={t('inviteHint')} />
+      <EmptyState
+        compact
+        icon="storefront-outline"
+        title={t('inviteTitle')}
+        hint={t('inviteHint')}
+      />
       <ListGroup>
-        <ListRow icon="create" tint="info" title={t('inviteApply')} subtitle={t('inviteApplyHint')} />
-        <ListRow icon="shield-checkmark" title={t('inviteVerify')} subtitle={t('inviteVerifyHint')} />
-        <ListRow icon="rocket" tint="accent" title={t('inviteSell')} subtitle={t('inviteSellHint')} />
+        <ListRow
+          icon="create"
+          tint="info"
+          title={t('inviteApply')}
+          subtitle={t('inviteApplyHint')}
+        />
+        <ListRow
+          icon="shield-checkmark"
+          title={t('inviteVerify')}
+          subtitle={t('inviteVerifyHint')}
+        />
+        <ListRow
+          icon="rocket"
+          tint="accent"
+          title={t('inviteSell')}
+          subtitle={t('inviteSellHint')}
+        />
       </ListGroup>
     </Screen>
   );
@@ -69,11 +88,26 @@ function OwnBusiness(): ReactNode {
             <Standing business={business} />
             {['verified', 'suspended'].includes(business.status) && <Trading business={business} />}
             <ListGroup>
-              <ListRow icon="settings" tint="neutral" title={t('settings')} onPress={() => router.push('/seller/settings')} />
+              <ListRow
+                icon="settings"
+                tint="neutral"
+                title={t('settings')}
+                onPress={() => router.push('/seller/settings')}
+              />
               {business.status === 'verified' && (
-                <ListRow icon="eye" tint="neutral" title={t('viewPage')} onPress={() => router.push(`/sellers/${business.id}`)} />
+                <ListRow
+                  icon="eye"
+                  tint="neutral"
+                  title={t('viewPage')}
+                  onPress={() => router.push(`/sellers/${business.id}`)}
+                />
               )}
-              <ListRow icon="help-buoy" tint="neutral" title={t('support')} onPress={() => router.push('/support')} />
+              <ListRow
+                icon="help-buoy"
+                tint="neutral"
+                title={t('support')}
+                onPress={() => router.push('/support')}
+              />
             </ListGroup>
           </>
         )}

@@ -33,14 +33,17 @@ function SettingsForm({ title, business }: { title: string; business: Business }
   const form = useForm({
     initialValues: opening,
     schema: settingsSchema(useRules(), country),
-    onSubmit: (values) => update.mutateAsync(onlyChanged(settingsOf(values, country), values, opening)),
+    onSubmit: (values) =>
+      update.mutateAsync(onlyChanged(settingsOf(values, country), values, opening)),
     onDone: () => {
       toast.success(common('saved'));
       goBack('/seller');
     },
   });
   const minutes = parseWholeNumber(form.values.deliveryMinutes);
-  const minutesHint = minutes.ok ? t('minutesHint', { duration: format.duration(minutes.value) }) : undefined;
+  const minutesHint = minutes.ok
+    ? t('minutesHint', { duration: format.duration(minutes.value) })
+    : undefined;
 
   const footer = (
     <>
@@ -57,13 +60,45 @@ function SettingsForm({ title, business }: { title: string; business: Business }
           <FormPhone name="phone" label={t('phone')} hint={t('phoneHint')} country={country} />
         </CardSection>
         <CardSection icon="bicycle" title={t('delivery')}>
-          <FormAmount name="deliveryFeeMinor" label={t('fee')} hint={t('feeHint')} country={country} />
-          <FormAmount name="freeDeliveryFromMinor" label={t('freeFrom')} hint={t('freeFromHint')} country={country} optional />
-          <FormWhole name="deliveryMinutes" label={t('minutes')} suffix={t('minutesUnit')} hint={minutesHint} />
-          <FormText ltr name="deliveryRadiusKm" inputMode="decimal" label={t('radius')} suffix={t('radiusUnit')} hint={t('radiusHint')} optional />
+          <FormAmount
+            name="deliveryFeeMinor"
+            label={t('fee')}
+            hint={t('feeHint')}
+            country={country}
+          />
+          <FormAmount
+            name="freeDeliveryFromMinor"
+            label={t('freeFrom')}
+            hint={t('freeFromHint')}
+            country={country}
+            optional
+          />
+          <FormWhole
+            name="deliveryMinutes"
+            label={t('minutes')}
+            suffix={t('minutesUnit')}
+            hint={minutesHint}
+          />
+          <FormText
+            ltr
+            name="deliveryRadiusKm"
+            inputMode="decimal"
+            label={t('radius')}
+            suffix={t('radiusUnit')}
+            hint={t('radiusHint')}
+            optional
+          />
         </CardSection>
         <CardSection icon="swap-horizontal" title={t('transfer', { scheme })}>
-          <FormText ltr name="transferAlias" label={t(`alias_${country}`)} hint={t('aliasHint')} autoCapitalize="none" autoCorrect={false} optional />
+          <FormText
+            ltr
+            name="transferAlias"
+            label={t(`alias_${country}`)}
+            hint={t('aliasHint')}
+            autoCapitalize="none"
+            autoCorrect={false}
+            optional
+          />
         </CardSection>
       </Screen>
     </Form>

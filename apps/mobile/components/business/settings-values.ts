@@ -5,7 +5,13 @@ import { sellerLimits } from '@city-market/core/sellers';
 import { parseTransferAlias } from '@city-market/core/transfer-alias';
 import { object, string, type AnyObjectSchema, type StringSchema } from 'yup';
 import type { Rules } from '@/components/ui/form/rules';
-import { amountOf, amountText, isBlank, optionalAmountOf, wholeOf } from '@/components/ui/form/values';
+import {
+  amountOf,
+  amountText,
+  isBlank,
+  optionalAmountOf,
+  wholeOf,
+} from '@/components/ui/form/values';
 import type { SettingsChanges } from '@/hooks/business';
 
 export interface SettingsValues {
@@ -33,7 +39,10 @@ export function valuesOf(business: Business): SettingsValues {
   };
 }
 
-export function settingsOf(values: SettingsValues, country: CountryCode): Omit<SettingsChanges, 'paused'> {
+export function settingsOf(
+  values: SettingsValues,
+  country: CountryCode,
+): Omit<SettingsChanges, 'paused'> {
   const tenths = parseDecimal(values.deliveryRadiusKm, 1);
   return {
     logoPath: values.logoPath[0] ?? null,
@@ -64,8 +73,15 @@ export function settingsSchema(rules: Rules, country: CountryCode): AnyObjectSch
     phone: rules.phone({ optional: true }),
     deliveryFeeMinor: rules.amount({ country, allowZero: true }),
     freeDeliveryFromMinor: rules.amount({ country, optional: true }),
-    deliveryMinutes: rules.whole({ min: sellerLimits.shortestDeliveryMinutes, max: sellerLimits.longestDeliveryMinutes }),
+    deliveryMinutes: rules.whole({
+      min: sellerLimits.shortestDeliveryMinutes,
+      max: sellerLimits.longestDeliveryMinutes,
+    }),
     deliveryRadiusKm: radiusRule(rules),
-    transferAlias: string().test('alias', rules.problem('invalid'), (text = '') => isBlank(text) || parseTransferAlias(text, country).ok),
+    transferAlias: string().test(
+      'alias',
+      rules.problem('invalid'),
+      (text = '') => isBlank(text) || parseTransferAlias(text, country).ok,
+    ),
   });
 }

@@ -18,8 +18,20 @@ function OrderCounts(): ReactNode {
   const counts = useSellerOrderCounts().data;
   return (
     <View className="flex-row gap-3">
-      <CountTile label={t('newOrders')} count={counts?.new} icon="notifications" tint="warning" onPress={() => router.push('/seller/orders?tab=new')} />
-      <CountTile label={t('activeOrders')} count={counts?.active} icon="bicycle" tint="info" onPress={() => router.push('/seller/orders?tab=active')} />
+      <CountTile
+        label={t('newOrders')}
+        count={counts?.new}
+        icon="notifications"
+        tint="warning"
+        onPress={() => router.push('/seller/orders?tab=new')}
+      />
+      <CountTile
+        label={t('activeOrders')}
+        count={counts?.active}
+        icon="bicycle"
+        tint="info"
+        onPress={() => router.push('/seller/orders?tab=active')}
+      />
     </View>
   );
 }
@@ -53,17 +65,46 @@ export function Trading({ business }: { business: Business }): ReactNode {
           <PauseSwitch paused={business.paused} />
           <NotificationInvite audience="seller" />
           <ListGroup title={t('listings')}>
-            <ListRow icon="cube" title={t('products')} onPress={() => router.push('/seller/products')} />
-            <ListRow icon="cut" tint="info" title={t('services')} onPress={() => router.push('/seller/services')} />
-            <ListRow icon="ticket" tint="accent" title={t('events')} onPress={() => router.push('/seller/events')} />
+            <ListRow
+              icon="cube"
+              title={t('products')}
+              onPress={() => router.push('/seller/products')}
+            />
+            <ListRow
+              icon="cut"
+              tint="info"
+              title={t('services')}
+              onPress={() => router.push('/seller/services')}
+            />
+            <ListRow
+              icon="ticket"
+              tint="accent"
+              title={t('events')}
+              onPress={() => router.push('/seller/events')}
+            />
           </ListGroup>
         </>
       )}
       <ListGroup title={t('daily')}>
         <ListRow icon="receipt" title={t('orders')} onPress={() => router.push('/seller/orders')} />
-        <ListRow icon="calendar" tint="info" title={t('bookings')} onPress={() => router.push('/seller/bookings')} />
-        <ListRow icon="qr-code" tint="accent" title={t('checkIn')} onPress={() => router.push('/seller/check-in')} />
-        <ListRow icon="stats-chart" tint="gold" title={t('statement')} onPress={() => router.push('/seller/statement')} />
+        <ListRow
+          icon="calendar"
+          tint="info"
+          title={t('bookings')}
+          onPress={() => router.push('/seller/bookings')}
+        />
+        <ListRow
+          icon="qr-code"
+          tint="accent"
+          title={t('checkIn')}
+          onPress={() => router.push('/seller/check-in')}
+        />
+        <ListRow
+          icon="stats-chart"
+          tint="gold"
+          title={t('statement')}
+          onPress={() => router.push('/seller/statement')}
+        />
       </ListGroup>
     </>
   );

@@ -39,7 +39,9 @@ function DecisionCard({ decision }: { decision: Decision }): ReactNode {
       <View className="flex-1 gap-0.5">
         <Text bold>{t(action)}</Text>
         <Text variant="label">{decision.subjectLabel}</Text>
-        {amountMinor !== null && currency !== null && <Price minor={amountMinor} currency={currency} size="sm" tone="ink" />}
+        {amountMinor !== null && currency !== null && (
+          <Price minor={amountMinor} currency={currency} size="sm" tone="ink" />
+        )}
         {note ? (
           <Text variant="label" tone="muted">
             {note}
@@ -60,7 +62,9 @@ export function DecisionsLog(): ReactNode {
       <PagedList
         query={useDecisions()}
         renderItem={(decision) => <DecisionCard decision={decision} />}
-        empty={<EmptyState icon="list-outline" title={t('noDecisions')} hint={t('noDecisionsHint')} />}
+        empty={
+          <EmptyState icon="list-outline" title={t('noDecisions')} hint={t('noDecisionsHint')} />
+        }
       />
     </Screen>
   );

@@ -87,7 +87,14 @@ export function SellerDecisions({ seller }: { seller: Applicant }): ReactNode {
           onPress={() => choose(choice)}
         />
       ))}
-      {refusing && <ReasonSheet choice={refusing} sellerName={seller.name} onDecide={decide} onClose={() => setRefusing(undefined)} />}
+      {refusing && (
+        <ReasonSheet
+          choice={refusing}
+          sellerName={seller.name}
+          onDecide={decide}
+          onClose={() => setRefusing(undefined)}
+        />
+      )}
     </View>
   );
 }

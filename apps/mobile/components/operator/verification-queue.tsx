@@ -32,7 +32,10 @@ function ApplicantCard({ seller }: { seller: Applicant }): ReactNode {
     <Card className="gap-3">
       <BusinessHeading business={seller} />
       <View className="gap-1">
-        <IconLine icon="time-outline" text={t('applied', { country, date: format.dateTime(seller.appliedAt) })} />
+        <IconLine
+          icon="time-outline"
+          text={t('applied', { country, date: format.dateTime(seller.appliedAt) })}
+        />
         {owner.name !== '' && <IconLine icon="person-outline" text={owner.name} />}
         {phone !== null && <IconLine icon="call-outline" text={ltr(phone)} />}
         {owner.email !== null && <IconLine icon="mail-outline" text={ltr(owner.email)} />}
@@ -63,14 +66,33 @@ export function VerificationQueue(): ReactNode {
   const q = useSettled(typed.trim(), 300);
   const empty =
     status === 'pending' && !q ? (
-      <EmptyState icon="checkmark-done-outline" title={t('noneWaiting')} hint={t('noneWaitingHint')} />
+      <EmptyState
+        icon="checkmark-done-outline"
+        title={t('noneWaiting')}
+        hint={t('noneWaitingHint')}
+      />
     ) : (
       <EmptyState icon="storefront-outline" title={t('noSellers')} hint={t('noSellersHint')} />
     );
   return (
-    <Screen title={t('sellers')} scroll={false} headerContent={<SearchField value={typed} onChangeText={setTyped} placeholder={t('search')} />}>
-      <Tabs value={status} onChange={setStatus} options={sellerStatuses.map((value) => ({ value, label: t(`tab_${value}`) }))} />
-      <PagedList key={status} query={useApplicants(status, q)} renderItem={(seller) => <ApplicantCard seller={seller} />} empty={empty} />
+    <Screen
+      title={t('sellers')}
+      scroll={false}
+      headerContent={
+        <SearchField value={typed} onChangeText={setTyped} placeholder={t('search')} />
+      }
+    >
+      <Tabs
+        value={status}
+        onChange={setStatus}
+        options={sellerStatuses.map((value) => ({ value, label: t(`tab_${value}`) }))}
+      />
+      <PagedList
+        key={status}
+        query={useApplicants(status, q)}
+        renderItem={(seller) => <ApplicantCard seller={seller} />}
+        empty={empty}
+      />
     </Screen>
   );
 }

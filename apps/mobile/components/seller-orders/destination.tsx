@@ -16,14 +16,17 @@ import { useMessages } from '@/i18n/use-messages';
 
 /** A link to the phone's own maps app. */
 function mapsLink({ lat, lng }: Point): string {
-  return Platform.OS === 'ios' ? `maps://?daddr=${lat},${lng}` : `geo:${lat},${lng}?q=${lat},${lng}`;
+  return Platform.OS === 'ios'
+    ? `maps://?daddr=${lat},${lng}`
+    : `geo:${lat},${lng}?q=${lat},${lng}`;
 }
 
 export function Destination({ shop, address }: { shop: Point; address: OrderAddress }): ReactNode {
   const t = useMessages(sellerOrderMessages);
   const orderText = useMessages(orderMessages);
   const km = useFormat().decimal(distanceKm(shop, address));
-  const openMaps = (): void => void Linking.openURL(mapsLink(address)).catch(() => toast.info(t('noMaps')));
+  const openMaps = (): void =>
+    void Linking.openURL(mapsLink(address)).catch(() => toast.info(t('noMaps')));
   return (
     <CardSection icon="location" title={orderText('deliverTo')}>
       <AddressText address={address} />
@@ -32,11 +35,24 @@ export function Destination({ shop, address }: { shop: Point; address: OrderAddr
           <MapView
             markers={[
               { id: 'shop', kind: 'shop', label: t('shop'), lat: shop.lat, lng: shop.lng },
-              { id: 'door', kind: 'home', label: address.label, lat: address.lat, lng: address.lng },
+              {
+                id: 'door',
+                kind: 'home',
+                label: address.label,
+                lat: address.lat,
+                lng: address.lng,
+              },
             ]}
           />
           <IconLine icon="navigate-outline" text={orderText('kmAway', { km })} />
-          {Platform.OS !== 'web' && <Button variant="secondary" icon="map-outline" label={t('directions')} onPress={openMaps} />}
+          {Platform.OS !== 'web' && (
+            <Button
+              variant="secondary"
+              icon="map-outline"
+              label={t('directions')}
+              onPress={openMaps}
+            />
+          )}
         </>
       ) : (
         <Notice tint="info">{t('noPin')}</Notice>

@@ -13,11 +13,19 @@ export function PaymentDue({ order }: { order: Order }): ReactNode {
   if (!activeStatuses.some((status) => status === order.status)) return null;
   if (awaitsTransfer(order)) {
     const amount = format.money(order.totalMinor, order.currency);
-    return <Notice icon="swap-horizontal">{t(order.transferSentAt ? 'transferSent' : 'transferDue', { amount })}</Notice>;
+    return (
+      <Notice icon="swap-horizontal">
+        {t(order.transferSentAt ? 'transferSent' : 'transferDue', { amount })}
+      </Notice>
+    );
   }
   if (order.toCollectMinor > 0) {
     const amount = format.money(order.toCollectMinor, order.currency);
-    return <Notice tint="info" icon="cash">{t('collect', { amount })}</Notice>;
+    return (
+      <Notice tint="info" icon="cash">
+        {t('collect', { amount })}
+      </Notice>
+    );
   }
   return order.paidMinor > 0 ? <Notice tint="brand">{t('prepaid')}</Notice> : null;
 }

@@ -15,7 +15,8 @@ import { endRide, startRide, useRides } from '@/stores/rides';
 
 /** Dispatch starts sharing by itself only where permission was given before, with its reason. */
 export function followOrderWithRide(order: Order, action: OrderAction): void {
-  if (action === 'dispatch') void knownPosition().then((position) => position && startRide(order.id));
+  if (action === 'dispatch')
+    void knownPosition().then((position) => position && startRide(order.id));
   else if (order.status !== 'out_for_delivery') endRide(order.id);
 }
 
@@ -42,7 +43,13 @@ function ShareControls({ orderId }: { orderId: string }): ReactNode {
         {t('offHint')}
       </Text>
       {(share.data === null || share.isError) && <Notice>{t('denied')}</Notice>}
-      <Button variant="secondary" icon="navigate" label={t('share')} loading={share.isPending} onPress={() => share.mutate()} />
+      <Button
+        variant="secondary"
+        icon="navigate"
+        label={t('share')}
+        loading={share.isPending}
+        onPress={() => share.mutate()}
+      />
     </>
   );
 }
@@ -57,7 +64,12 @@ export function RideSharing({ order }: { order: OrderDetail }): ReactNode {
     <CardSection icon="bicycle" title={t('title')}>
       {simulated ? <Notice tint="info">{t('simulating')}</Notice> : <ShareControls orderId={id} />}
       {inSandbox && !simulated && (
-        <Button variant="ghost" icon="play" label={t('simulate')} onPress={() => void simulateRide(id, seller, address)} />
+        <Button
+          variant="ghost"
+          icon="play"
+          label={t('simulate')}
+          onPress={() => void simulateRide(id, seller, address)}
+        />
       )}
     </CardSection>
   );

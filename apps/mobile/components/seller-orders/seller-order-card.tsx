@@ -66,7 +66,9 @@ export function SellerOrderCard({ order }: { order: QueuedOrder }): ReactNode {
           </View>
         </View>
         <PackingList items={order.items} />
-        {order.startsAt && <IconLine icon="calendar-outline" text={format.dateTime(order.startsAt)} />}
+        {order.startsAt && (
+          <IconLine icon="calendar-outline" text={format.dateTime(order.startsAt)} />
+        )}
         {order.address && <IconLine icon="location-outline" text={order.address.line} />}
         {order.note ? <IconLine icon="chatbox-ellipses-outline" text={order.note} /> : null}
         <PaymentDue order={order} />

@@ -33,7 +33,10 @@ function Fulfilment({ order }: { order: OrderDetail }): ReactNode {
     <>
       <OrderHero order={order} />
       {order.status === 'placed' && expiresAt && (
-        <IconLine icon="hourglass-outline" text={t('answerBy', { time: format.dateTime(expiresAt) })} />
+        <IconLine
+          icon="hourglass-outline"
+          text={t('answerBy', { time: format.dateTime(expiresAt) })}
+        />
       )}
       <PaymentDue order={order} />
       <RideSharing order={order} />
@@ -49,7 +52,12 @@ function Fulfilment({ order }: { order: OrderDetail }): ReactNode {
       <CardSection icon="git-commit" title={orderText('progress')}>
         <OrderSteps order={order} />
       </CardSection>
-      <Button variant="ghost" icon="help-buoy-outline" label={orderText('help')} onPress={() => router.push(`/support?orderId=${order.id}`)} />
+      <Button
+        variant="ghost"
+        icon="help-buoy-outline"
+        label={orderText('help')}
+        onPress={() => router.push(`/support?orderId=${order.id}`)}
+      />
     </>
   );
 }
@@ -62,7 +70,12 @@ export function SellerOrderScreen(): ReactNode {
     <OrderActions order={order} role="seller" onDone={followOrderWithRide} />
   );
   return (
-    <Screen title={orderText('order')} subtitle={order && ltr(order.reference)} onRefresh={query.refetch} footer={footer}>
+    <Screen
+      title={orderText('order')}
+      subtitle={order && ltr(order.reference)}
+      onRefresh={query.refetch}
+      footer={footer}
+    >
       <QueryState query={query}>{(found) => <Fulfilment order={found} />}</QueryState>
     </Screen>
   );

@@ -29,7 +29,13 @@ export function SellerOrdersScreen(): ReactNode {
         key={tab}
         query={useSellerOrders(tab)}
         renderItem={(order) => <SellerOrderCard order={order} />}
-        empty={<EmptyState icon="receipt-outline" title={t(`empty_${tab}`)} hint={t(`emptyHint_${tab}`)} />}
+        empty={
+          <EmptyState
+            icon="receipt-outline"
+            title={t(`empty_${tab}`)}
+            hint={t(`emptyHint_${tab}`)}
+          />
+        }
       />
     </Screen>
   );

@@ -30,15 +30,28 @@ function OwnProductCard({ product }: { product: Product }): ReactNode {
   const { id, stock, rating, ratingCount } = product;
   const wasMinor = product.salePriceMinor === null ? undefined : product.priceMinor;
   return (
-    <Card flush className="flex-row gap-3 p-3" onPress={() => router.push(`/seller/products/${id}`)}>
+    <Card
+      flush
+      className="flex-row gap-3 p-3"
+      onPress={() => router.push(`/seller/products/${id}`)}
+    >
       <ProductPhoto product={product} className="h-20 w-20 rounded-2xl" />
       <View className="flex-1 justify-center gap-1">
         <Text bold numberOfLines={2}>
           {product.title}
         </Text>
-        <Price minor={product.effectivePriceMinor} wasMinor={wasMinor} currency={product.currency} size="sm" />
+        <Price
+          minor={product.effectivePriceMinor}
+          wasMinor={wasMinor}
+          currency={product.currency}
+          size="sm"
+        />
         <View className="flex-row flex-wrap items-center gap-1.5">
-          {stockLevel(stock) === 'plenty' ? <Badge label={t('inStock', { stock })} /> : <StockBadge product={product} />}
+          {stockLevel(stock) === 'plenty' ? (
+            <Badge label={t('inStock', { stock })} />
+          ) : (
+            <StockBadge product={product} />
+          )}
           <SaleBadge product={product} />
           {ratingCount > 0 && <Stars compact rating={rating} count={ratingCount} />}
         </View>
@@ -63,7 +76,13 @@ export function OwnProductList(): ReactNode {
       <SearchField value={typed} onChangeText={setTyped} placeholder={t('search')} />
       <ChipRow wrap>
         {stockFilters.map((level) => (
-          <Chip key={level ?? 'all'} onHeader label={level ? t(`stock_${level}`) : common('all')} selected={level === stock} onPress={() => setStock(level)} />
+          <Chip
+            key={level ?? 'all'}
+            onHeader
+            label={level ? t(`stock_${level}`) : common('all')}
+            selected={level === stock}
+            onPress={() => setStock(level)}
+          />
         ))}
       </ChipRow>
     </View>
@@ -82,7 +101,11 @@ export function OwnProductList(): ReactNode {
       actions={<IconButton variant="header" icon="add" {...add} />}
       headerContent={filters}
     >
-      <PagedList query={products} renderItem={(product) => <OwnProductCard product={product} />} empty={empty} />
+      <PagedList
+        query={products}
+        renderItem={(product) => <OwnProductCard product={product} />}
+        empty={empty}
+      />
     </Screen>
   );
 }

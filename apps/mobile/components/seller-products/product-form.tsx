@@ -22,7 +22,13 @@ import { blankProduct, fieldsOf, productSchema, valuesOf } from './product-value
 
 const catalogue = '/seller/products';
 
-export function ProductForm({ business, product }: { business: Business; product?: Product }): ReactNode {
+export function ProductForm({
+  business,
+  product,
+}: {
+  business: Business;
+  product?: Product;
+}): ReactNode {
   const t = useMessages(sellerProductMessages);
   const common = useMessages(commonMessages);
   const { country } = business;
@@ -33,7 +39,9 @@ export function ProductForm({ business, product }: { business: Business; product
     schema: productSchema(useRules(), country),
     onSubmit: (values) => {
       const fields = fieldsOf(values, country);
-      return product ? updateProduct(product.id, onlyChanged(fields, values, opening)) : createProduct(fields);
+      return product
+        ? updateProduct(product.id, onlyChanged(fields, values, opening))
+        : createProduct(fields);
     },
     onDone: () => {
       toast.success(product ? common('saved') : t('published'));
@@ -50,7 +58,11 @@ export function ProductForm({ business, product }: { business: Business; product
   });
 
   async function remove(id: string): Promise<void> {
-    const question = { title: t('deleteTitle'), message: t('deleteHint'), action: common('delete') };
+    const question = {
+      title: t('deleteTitle'),
+      message: t('deleteHint'),
+      action: common('delete'),
+    };
     if (await confirm({ ...question, destructive: true })) removal.mutate(id);
   }
 
@@ -70,7 +82,13 @@ export function ProductForm({ business, product }: { business: Business; product
         <PriceSection country={country} />
         <ShelfSection />
         {product && (
-          <Button variant="dangerOutline" icon="trash-outline" label={t('deleteProduct')} loading={removal.isPending} onPress={() => void remove(product.id)} />
+          <Button
+            variant="dangerOutline"
+            icon="trash-outline"
+            label={t('deleteProduct')}
+            loading={removal.isPending}
+            onPress={() => void remove(product.id)}
+          />
         )}
       </Screen>
     </Form>

@@ -1,6 +1,12 @@
 import { countries, type CountryCode } from '@city-market/core/countries';
 import { parseAmount } from '@city-market/core/money';
-import { categoryIds, conditionIds, conditions, shelfName, subcategoriesOf } from '@city-market/core/taxonomy';
+import {
+  categoryIds,
+  conditionIds,
+  conditions,
+  shelfName,
+  subcategoriesOf,
+} from '@city-market/core/taxonomy';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { CardSection } from '@/components/ui/card-section';
@@ -27,7 +33,10 @@ export function DetailsSection(): ReactNode {
           label={t('condition')}
           value={values.condition}
           onChange={(condition) => void setFieldValue('condition', condition)}
-          options={conditionIds.map((value) => ({ value, label: conditions[value].name[language] }))}
+          options={conditionIds.map((value) => ({
+            value,
+            label: conditions[value].name[language],
+          }))}
         />
       </Field>
     </CardSection>
@@ -45,7 +54,8 @@ export function ShelfSection(): ReactNode {
         label={t('category')}
         options={categoryIds.map((value) => ({ value, label: shelfName(value)[language] }))}
         onChange={(category) => {
-          if (category !== values.category) void setValues({ ...values, category, subcategory: null });
+          if (category !== values.category)
+            void setValues({ ...values, category, subcategory: null });
         }}
       />
       <Field label={t('subcategory')} optional>
@@ -55,7 +65,9 @@ export function ShelfSection(): ReactNode {
               key={id}
               label={shelfName(id)[language]}
               selected={id === values.subcategory}
-              onPress={() => void setFieldValue('subcategory', id === values.subcategory ? null : id)}
+              onPress={() =>
+                void setFieldValue('subcategory', id === values.subcategory ? null : id)
+              }
             />
           ))}
         </ChipRow>
@@ -71,13 +83,26 @@ export function PriceSection({ country }: { country: CountryCode }): ReactNode {
   // Reading the amount back catches a misplaced decimal mark before a shopper does.
   const readBack = (typed: string): string | undefined => {
     const amount = parseAmount(typed, country);
-    return amount.ok ? t('shoppersPay', { price: format.money(amount.value, countries[country].currency) }) : undefined;
+    return amount.ok
+      ? t('shoppersPay', { price: format.money(amount.value, countries[country].currency) })
+      : undefined;
   };
   const saleHint = readBack(values.salePriceMinor);
   return (
     <CardSection icon="pricetag" title={t('priceAndStock')}>
-      <FormAmount name="priceMinor" label={t('price')} country={country} hint={saleHint ? undefined : readBack(values.priceMinor)} />
-      <FormAmount name="salePriceMinor" label={t('salePrice')} country={country} optional hint={saleHint ?? t('saleHint')} />
+      <FormAmount
+        name="priceMinor"
+        label={t('price')}
+        country={country}
+        hint={saleHint ? undefined : readBack(values.priceMinor)}
+      />
+      <FormAmount
+        name="salePriceMinor"
+        label={t('salePrice')}
+        country={country}
+        optional
+        hint={saleHint ?? t('saleHint')}
+      />
       <FormWhole name="stock" label={t('stock')} />
     </CardSection>
   );

@@ -3,7 +3,12 @@ import type { CountryCode } from '@city-market/core/countries';
 import { limits } from '@city-market/core/limits';
 import { parseAmount } from '@city-market/core/money';
 import { isValidSale } from '@city-market/core/products';
-import { isCategory, type CategoryId, type ConditionId, type SubcategoryId } from '@city-market/core/taxonomy';
+import {
+  isCategory,
+  type CategoryId,
+  type ConditionId,
+  type SubcategoryId,
+} from '@city-market/core/taxonomy';
 import { object, type AnyObjectSchema } from 'yup';
 import type { Rules } from '@/components/ui/form/rules';
 import { amountOf, amountText, optionalAmountOf, wholeOf } from '@/components/ui/form/values';
@@ -70,7 +75,11 @@ export function productSchema(rules: Rules, country: CountryCode): AnyObjectSche
       .test('below-price', rules.problem('sale_not_below_price'), (text = '', { parent }) => {
         const price = parseAmount((parent as Partial<ProductValues>).priceMinor ?? '', country);
         const sale = parseAmount(text, country);
-        return !price.ok || !sale.ok || isValidSale({ priceMinor: price.value, salePriceMinor: sale.value });
+        return (
+          !price.ok ||
+          !sale.ok ||
+          isValidSale({ priceMinor: price.value, salePriceMinor: sale.value })
+        );
       }),
     stock: rules.whole({ max: limits.stock }),
   });

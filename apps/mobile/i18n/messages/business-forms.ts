@@ -15,13 +15,25 @@ export const businessFormMessages = defineMessages({
   kindHint_events: { en: 'Tickets checked at the door', ar: 'تذاكر تُفحص عند الدخول' },
   category: { en: 'Category', ar: 'التصنيف' },
   country: { en: 'Country', ar: 'البلد' },
-  countryHint: { en: 'It sets your currency, and cannot be changed later', ar: 'يحدد عملتك، ولا يمكن تغييره لاحقًا' },
+  countryHint: {
+    en: 'It sets your currency, and cannot be changed later',
+    ar: 'يحدد عملتك، ولا يمكن تغييره لاحقًا',
+  },
   city: { en: 'City', ar: 'المدينة' },
   pin: { en: 'Your place on the map', ar: 'مكانك على الخريطة' },
-  pinHint: { en: 'Delivery distances are measured from here. Without a pin we use the city centre.', ar: 'تُقاس مسافة التوصيل من هنا. إن لم تحدده نستخدم وسط المدينة.' },
-  documentsHint: { en: 'Your trade licence or commercial register, and your ID. Only you and our team can see them.', ar: 'رخصة النشاط أو السجل التجاري، مع هويتك. لا يطّلع عليها إلا أنت وفريقنا.' },
+  pinHint: {
+    en: 'Delivery distances are measured from here. Without a pin we use the city centre.',
+    ar: 'تُقاس مسافة التوصيل من هنا. إن لم تحدده نستخدم وسط المدينة.',
+  },
+  documentsHint: {
+    en: 'Your trade licence or commercial register, and your ID. Only you and our team can see them.',
+    ar: 'رخصة النشاط أو السجل التجاري، مع هويتك. لا يطّلع عليها إلا أنت وفريقنا.',
+  },
   phone: { en: 'Contact phone', ar: 'هاتف التواصل' },
-  phoneHint: { en: 'Shoppers call this number about their orders', ar: 'يتصل المشترون بهذا الرقم بشأن طلباتهم' },
+  phoneHint: {
+    en: 'Shoppers call this number about their orders',
+    ar: 'يتصل المشترون بهذا الرقم بشأن طلباتهم',
+  },
   submit: { en: 'Send application', ar: 'إرسال الطلب' },
 
   profile: { en: 'Your page', ar: 'صفحتك' },
@@ -31,16 +43,25 @@ export const businessFormMessages = defineMessages({
   fee: { en: 'Delivery fee', ar: 'رسوم التوصيل' },
   feeHint: { en: 'For each order. 0 makes delivery free', ar: 'لكل طلب. اكتب 0 للتوصيل المجاني' },
   freeFrom: { en: 'Free delivery from', ar: 'توصيل مجاني ابتداءً من' },
-  freeFromHint: { en: 'Orders of this much or more pay no fee', ar: 'لا رسوم على الطلبات التي تبلغ هذا المبلغ' },
+  freeFromHint: {
+    en: 'Orders of this much or more pay no fee',
+    ar: 'لا رسوم على الطلبات التي تبلغ هذا المبلغ',
+  },
   minutes: { en: 'Usual delivery time', ar: 'مدة التوصيل المعتادة' },
   minutesUnit: { en: 'min', ar: 'دقيقة' },
   minutesHint: { en: 'Shoppers see: {duration}', ar: 'يظهر للمشترين: {duration}' },
   radius: { en: 'Delivery radius', ar: 'نطاق التوصيل' },
   radiusUnit: { en: 'km', ar: 'كم' },
-  radiusHint: { en: 'Leave empty to deliver across the country', ar: 'اتركه فارغًا للتوصيل إلى كل أنحاء البلد' },
+  radiusHint: {
+    en: 'Leave empty to deliver across the country',
+    ar: 'اتركه فارغًا للتوصيل إلى كل أنحاء البلد',
+  },
   transfer: { en: 'Payment by {scheme}', ar: 'الدفع عبر {scheme}' },
   alias_JO: { en: 'CliQ alias or mobile number', ar: 'اسم كليك المستعار أو رقم الهاتف' },
   alias_EG: { en: 'InstaPay address or mobile number', ar: 'عنوان إنستاباي أو رقم الهاتف' },
   alias_DZ: { en: 'RIP account number', ar: 'رقم الحساب البريدي (RIP)' },
-  aliasHint: { en: 'Shoppers send money straight here, so check every character. Leave empty to take no transfers.', ar: 'يحوّل المشترون إلى هذا الحساب مباشرة، فتحقق منه جيدًا. اتركه فارغًا إن كنت لا تقبل التحويل.' },
+  aliasHint: {
+    en: 'Shoppers send money straight here, so check every character. Leave empty to take no transfers.',
+    ar: 'يحوّل المشترون إلى هذا الحساب مباشرة، فتحقق منه جيدًا. اتركه فارغًا إن كنت لا تقبل التحويل.',
+  },
 });

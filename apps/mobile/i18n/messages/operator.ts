@@ -5,9 +5,15 @@ export const operatorMessages = defineMessages({
   queues: { en: 'Waiting for you', ar: 'بانتظارك' },
   records: { en: 'Records', ar: 'السجلات' },
   sellers: { en: 'Seller verification', ar: 'توثيق البائعين' },
-  sellersHint: { en: 'Applications, Gold tier and suspensions', ar: 'طلبات الانضمام والفئة الذهبية والإيقاف' },
+  sellersHint: {
+    en: 'Applications, Gold tier and suspensions',
+    ar: 'طلبات الانضمام والفئة الذهبية والإيقاف',
+  },
   refunds: { en: 'Refund requests', ar: 'طلبات الاسترداد' },
-  refundsHint: { en: 'Approve, decline and record repayments', ar: 'الموافقة والرفض وتسجيل السداد' },
+  refundsHint: {
+    en: 'Approve, decline and record repayments',
+    ar: 'الموافقة والرفض وتسجيل السداد',
+  },
   support: { en: 'Support inbox', ar: 'رسائل الدعم' },
   supportHint: { en: 'Conversations in Arabic and English', ar: 'محادثات بالعربية والإنجليزية' },
   orders: { en: 'Stuck orders', ar: 'الطلبات المتعثرة' },
@@ -22,7 +28,10 @@ export const operatorMessages = defineMessages({
   tab_rejected: { en: 'Rejected', ar: 'المرفوضون' },
   tab_suspended: { en: 'Suspended', ar: 'الموقوفون' },
   noneWaiting: { en: 'No applications waiting', ar: 'لا طلبات بالانتظار' },
-  noneWaitingHint: { en: 'New ones appear here, longest waiting first.', ar: 'تظهر الطلبات الجديدة هنا، الأقدم أولًا.' },
+  noneWaitingHint: {
+    en: 'New ones appear here, longest waiting first.',
+    ar: 'تظهر الطلبات الجديدة هنا، الأقدم أولًا.',
+  },
   noSellers: { en: 'No sellers here', ar: 'لا بائعين هنا' },
   noSellersHint: { en: 'Try another tab or another name.', ar: 'جرّب تبويبًا آخر أو اسمًا آخر.' },
   applied: { en: '{country} · applied {date}', ar: '{country} · قُدّم الطلب في {date}' },
@@ -36,11 +45,20 @@ export const operatorMessages = defineMessages({
   makeStandard: { en: 'Remove Gold', ar: 'سحب الفئة الذهبية' },
   decided: { en: 'Decision saved for {name}', ar: 'تم حفظ القرار بشأن {name}' },
   reason: { en: 'Reason', ar: 'السبب' },
-  reasonHint_rejected: { en: 'The seller reads this and can apply again, so say what to put right.', ar: 'يقرأ البائع السبب ويمكنه التقديم من جديد، فوضّح المطلوب تصحيحه.' },
-  reasonHint_suspended: { en: 'The seller reads this. Their listings are hidden at once; open orders carry on.', ar: 'يقرأ البائع السبب. تُخفى معروضاته فورًا وتستمر طلباته المفتوحة.' },
+  reasonHint_rejected: {
+    en: 'The seller reads this and can apply again, so say what to put right.',
+    ar: 'يقرأ البائع السبب ويمكنه التقديم من جديد، فوضّح المطلوب تصحيحه.',
+  },
+  reasonHint_suspended: {
+    en: 'The seller reads this. Their listings are hidden at once; open orders carry on.',
+    ar: 'يقرأ البائع السبب. تُخفى معروضاته فورًا وتستمر طلباته المفتوحة.',
+  },
 
   noDecisions: { en: 'No decisions yet', ar: 'لا قرارات بعد' },
-  noDecisionsHint: { en: 'Every decision is kept here, with who made it and when.', ar: 'يُحفظ هنا كل قرار مع اسم من اتخذه ووقته.' },
+  noDecisionsHint: {
+    en: 'Every decision is kept here, with who made it and when.',
+    ar: 'يُحفظ هنا كل قرار مع اسم من اتخذه ووقته.',
+  },
   madeBy: { en: '{name} · {time}', ar: '{name} · {time}' },
   seller_verified: { en: 'Seller verified', ar: 'توثيق بائع' },
   seller_rejected: { en: 'Application rejected', ar: 'رفض طلب انضمام' },

@@ -24,7 +24,8 @@ function start(): Promise<void> {
 }
 
 async function stop(): Promise<void> {
-  if (await Location.hasStartedLocationUpdatesAsync(task)) await Location.stopLocationUpdatesAsync(task);
+  if (await Location.hasStartedLocationUpdatesAsync(task))
+    await Location.stopLocationUpdatesAsync(task);
 }
 
 // The system may wake the app for this alone, with no screen, so the entry file loads it.

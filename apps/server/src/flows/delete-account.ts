@@ -1,6 +1,7 @@
 import type { DeletionOutlook } from '@city-market/core/api/accounts';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import { eraseUser, lockUser } from '../modules/accounts';
+import { forgetFavourites } from '../modules/catalogue';
 import { countOpenOrders, eraseOrderDetails } from '../modules/orders';
 import { refunds } from '../modules/refunds';
 import { closeBusiness } from '../modules/sellers';
@@ -39,6 +40,7 @@ async function deleteAccount(work: Work, userId: string, forfeitWallet: boolean)
 
   if (user.sellerId) await closeBusiness(work, user.sellerId);
   await eraseOrderDetails(work, userId);
+  await forgetFavourites(work, userId);
   await eraseThreads(work, userId);
   await scheduleDocumentErasure(work, userId);
   await eraseUser(work, userId);

@@ -3,6 +3,7 @@ import { isInCountry } from '@city-market/core/borders';
 import { canonicalCity } from '@city-market/core/cities';
 import { countries } from '@city-market/core/countries';
 import { parsePhone } from '@city-market/core/phone';
+import { searchKey } from '@city-market/core/search-text';
 import { parseTransferAlias } from '@city-market/core/transfer-alias';
 import { eq, sql } from 'drizzle-orm';
 import type { Work } from '../../platform/database/transaction';
@@ -87,6 +88,7 @@ export async function applyToSell(
   const details = {
     ...(await cleanSettings(work, { ownerId: userId, country }, settings)),
     ...{ name, kind, category, country, lat, lng },
+    searchKey: searchKey(name),
     city: canonicalCity(city),
     docPaths: [...new Set(docPaths)],
     appliedAt: work.now,

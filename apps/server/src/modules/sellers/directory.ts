@@ -1,6 +1,7 @@
 import { id, instant } from '@city-market/core/api/fields';
 import { canonicalCity } from '@city-market/core/cities';
 import type { CountryCode } from '@city-market/core/countries';
+import { searchKey } from '@city-market/core/search-text';
 import type { SellerKind, SellerStatus } from '@city-market/core/sellers';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -70,7 +71,7 @@ export async function listByStatus(
       and(
         eq(sellers.status, status),
         isNull(sellers.closedAt),
-        q ? sql`strpos(lower(${sellers.name}), lower(${q})) > 0` : undefined,
+        q ? sql`strpos(${sellers.searchKey}, ${searchKey(q)}) > 0` : undefined,
         key && sql`(${sellers.appliedAt}, ${sellers.id}) > (${key[0].toISOString()}, ${key[1]})`,
       ),
     )

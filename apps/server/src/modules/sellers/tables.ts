@@ -27,6 +27,8 @@ export const sellers = pgTable(
       .notNull()
       .references(() => users.id),
     name: text().notNull(),
+    /** The name as search spells it. */
+    searchKey: text().notNull(),
     kind: text({ enum: sellerKinds }).notNull(),
     category: text().notNull(),
     description: text().notNull().default(''),
