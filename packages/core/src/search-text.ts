@@ -32,13 +32,17 @@ export function foldText(text: string): string {
     .replace(easternDigits, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
+function shortened(word: string): string {
+  return word.length > longestWord ? [...word].slice(0, longestWord).join('') : word;
+}
+
 /** The folded words of a text. Anything but a letter, a digit or an apostrophe separates them. */
 export function searchWords(text: string): string[] {
   const words =
     foldText(text)
       .replace(/['’]/g, '')
       .match(/[\p{L}\p{N}]+/gu) ?? [];
-  return words.map((word) => [...word].slice(0, longestWord).join(''));
+  return words.map(shortened);
 }
 
 // Repeated, because folding makes the start of ألعاب look like an article too.

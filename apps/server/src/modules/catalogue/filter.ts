@@ -63,7 +63,7 @@ export const filterTypes: Record<keyof FilterValues, string> = {
 export function filterValues(filter: Filter): FilterValues {
   const shelves = chosenShelves(filter.category, filter.subcategory);
   const narrowed = shelves.length > 0;
-  return {
+  const values = {
     country: filter.country,
     city: filter.city,
     sellerId: filter.sellerId,
@@ -72,9 +72,9 @@ export function filterValues(filter: Filter): FilterValues {
     conditions: filter.condition?.length ? filter.condition : undefined,
     onSale: filter.onSale ?? false,
     includeSoldOut: filter.includeSoldOut ?? false,
-    ...priceSpan(filter.min, filter.max),
-    ...(filter.terms && searchValues(filter.country, filter.terms)),
   };
+  const search = filter.terms && searchValues(filter.country, filter.terms);
+  return Object.assign(values, priceSpan(filter.min, filter.max), search);
 }
 
 /** The filters as conditions on a row. The terms hold for `listing_counts` too. */

@@ -13,46 +13,60 @@ export interface FacetRow {
   prices: PriceCounts;
 }
 
-/** Adds up the counts of each key, leaving out the keys that come to nothing. */
-function addUp<Key>(counts: [Key | null, number][] | null): Map<Key, number> {
-  const sums = new Map<Key, number>();
-  for (const [key, count] of counts ?? []) {
-    if (key !== null) sums.set(key, (sums.get(key) ?? 0) + count);
-  }
-  for (const [key, sum] of sums) if (sum === 0) sums.delete(key);
+function add<Key>(sums: Map<Key, number>, key: Key, count: number): void {
+  const sum = (sums.get(key) ?? 0) + count;
+  if (sum === 0) sums.delete(key);
+  else sums.set(key, sum);
+}
+
+function addUpShelves(counts: ShelfCounts): Map<ShelfId, number> {
+  const sums = new Map<ShelfId, number>();
+  for (const [shelf, count] of counts ?? []) if (shelf !== null) add(sums, shelf, count);
   return sums;
 }
 
-function cellsUnder(filter: Filter, cells: CellCount[] | null): CellCount[] {
-  return (cells ?? []).filter(
-    ([city, condition, onSale, inStock]) =>
-      (inStock || filter.includeSoldOut) &&
-      (onSale || !filter.onSale) &&
-      (!filter.condition?.length || filter.condition.includes(condition)) &&
-      (filter.city === undefined || city === filter.city),
-  );
+interface CellSums {
+  total: number;
+  onSale: number;
+  includeSoldOut: number;
+  conditions: Map<string, number>;
+  cities: Map<string, number>;
 }
 
-function totalUnder(filter: Filter, cells: CellCount[] | null): number {
-  return cellsUnder(filter, cells).reduce((total, [, , , , count]) => total + count, 0);
+/** A cell counts towards a filter's own numbers when it passes the other three. */
+function addUpCells(cells: CellCount[] | null, filter: Filter): CellSums {
+  const sums = { total: 0, onSale: 0, includeSoldOut: 0, conditions: new Map<string, number>(), cities: new Map<string, number>() };
+  for (const [city, condition, onSale, inStock, count] of cells ?? []) {
+    const cityFits = filter.city === undefined || filter.city === city;
+    const conditionFits = !filter.condition?.length || filter.condition.includes(condition);
+    const saleFits = onSale || !filter.onSale;
+    const stockFits = inStock || filter.includeSoldOut;
+
+    if (cityFits && conditionFits && saleFits && stockFits) sums.total += count;
+    if (cityFits && conditionFits && onSale && stockFits) sums.onSale += count;
+    if (cityFits && conditionFits && saleFits) sums.includeSoldOut += count;
+    if (cityFits && saleFits && stockFits) add(sums.conditions, condition, count);
+    if (conditionFits && saleFits && stockFits) add(sums.cities, city, count);
+  }
+  return sums;
 }
 
 export function presentCounts(row: FacetRow, filter: Filter): { total: number; facets: Facets } {
-  const shelves = [...addUp(row.shelves)];
-  const anyCity = cellsUnder({ ...filter, city: undefined }, row.cells);
-  const anyCondition = cellsUnder({ ...filter, condition: [] }, row.cells);
-  return {
-    total: totalUnder(filter, row.cells),
-    facets: {
-      category: Object.fromEntries(shelves.filter(([shelf]) => isCategory(shelf))),
-      subcategory: Object.fromEntries(shelves.filter(([shelf]) => !isCategory(shelf))),
-      condition: Object.fromEntries(addUp(anyCondition.map(([, id, , , count]) => [id, count]))),
-      city: Object.fromEntries(addUp(anyCity.map(([name, , , , count]) => [name, count]))),
-      onSale: totalUnder({ ...filter, onSale: true }, row.cells),
-      includeSoldOut: totalUnder({ ...filter, includeSoldOut: true }, row.cells),
-      price: priceFacet(row.prices),
-    },
+  const { total, onSale, includeSoldOut, conditions, cities } = addUpCells(row.cells, filter);
+  const facets: Facets = {
+    category: {},
+    subcategory: {},
+    condition: Object.fromEntries(conditions),
+    city: Object.fromEntries(cities),
+    onSale,
+    includeSoldOut,
+    price: priceFacet(row.prices),
   };
+  for (const [shelf, count] of addUpShelves(row.shelves)) {
+    if (isCategory(shelf)) facets.category[shelf] = count;
+    else facets.subcategory[shelf] = count;
+  }
+  return { total, facets };
 }
 
 const readCells = bySource((source) =>
@@ -64,7 +78,7 @@ const readCells = bySource((source) =>
 
 export async function countProducts(db: Database, filter: Filter): Promise<number> {
   const [row] = await readCells[sourceOf(filter)](db, filterValues(filter));
-  return totalUnder(filter, row?.cells ?? null);
+  return addUpCells(row?.cells ?? null, filter).total;
 }
 
 const readShelves = statement<FilterValues, Pick<FacetRow, 'shelves'>>(
@@ -74,7 +88,7 @@ const readShelves = statement<FilterValues, Pick<FacetRow, 'shelves'>>(
 
 export async function countShelves(db: Database, place: Place): Promise<Map<ShelfId, number>> {
   const [row] = await readShelves(db, filterValues(place));
-  return addUp(row?.shelves ?? null);
+  return addUpShelves(row?.shelves ?? null);
 }
 
 export async function countCategories(db: Database, place: Place): Promise<CategoryCount[]> {

@@ -42,7 +42,7 @@ async function firstPage(db: Database, list: List): Promise<ProductPage> {
     if (corrected) return firstPage(db, corrected);
   }
 
-  const page: ProductPage = { ...present(row, list), ...presentCounts(row, filter) };
+  const page: ProductPage = Object.assign(present(row, list), presentCounts(row, filter));
   if (list.corrected) page.correctedQuery = spelling(filter.terms ?? []);
   if (page.total === 0) page.waysOut = await findWaysOut(db, filter);
   return page;
@@ -54,7 +54,7 @@ export async function listProducts(
   query: ProductQuery,
 ): Promise<ProductPage> {
   const { q, sort = 'relevance', limit } = query;
-  const filter = { ...query, ...place, terms: q ? termsOf(q) : undefined };
+  const filter = Object.assign({ terms: q ? termsOf(q) : undefined }, query, place);
   const asTyped = { filter, sort, limit, corrected: false };
   const cursor = readCursor(query.cursor, cursorShape);
   if (!cursor) return firstPage(db, asTyped);
