@@ -63,10 +63,9 @@ describe('filters', () => {
     ]);
 
     expect(await market.titles({ category: 'electronics' })).toEqual(['Cable', 'Phone']);
-    expect(await market.titles({ category: 'electronics,fashion', subcategory: 'phones' })).toEqual([
-      'Boots',
-      'Phone',
-    ]);
+    expect(await market.titles({ category: 'electronics,fashion', subcategory: 'phones' })).toEqual(
+      ['Boots', 'Phone'],
+    );
     const [electronics] = (await server.call('GET /categories', { query })).items;
     expect(electronics).toMatchObject({ id: 'electronics', count: 2 });
     expect(electronics?.subcategories).toContainEqual({ id: 'phones', count: 1 });
@@ -217,7 +216,9 @@ describe('what shoppers may see', () => {
     await store.call('DELETE /seller/products/:id', { params: { id: deleted.id } });
 
     const ids = [deleted.id, store.seller.id, kept.id].join();
-    expect((await server.call('GET /products/by-id', { query: { ...query, ids } })).items).toMatchObject([
+    expect(
+      (await server.call('GET /products/by-id', { query: { ...query, ids } })).items,
+    ).toMatchObject([
       { id: deleted.id, active: false },
       { id: kept.id, active: true, currency: 'JOD', seller: { deliveryFeeMinor: 2_000 } },
     ]);

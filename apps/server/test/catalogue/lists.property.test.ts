@@ -60,7 +60,10 @@ const query = fc
     category: someOf(categories),
     subcategory: someOf(subcategories),
     condition: someOf(conditionIds),
-    bounds: fc.tuple(fc.option(price, { freq: 2, nil: undefined }), fc.option(price, { freq: 2, nil: undefined })),
+    bounds: fc.tuple(
+      fc.option(price, { freq: 2, nil: undefined }),
+      fc.option(price, { freq: 2, nil: undefined }),
+    ),
     onSale: rarely(fc.boolean()),
     includeSoldOut: rarely(fc.boolean()),
     city: rarely(fc.constantFrom(...cities)),
@@ -68,7 +71,9 @@ const query = fc
     limit: fc.integer({ min: 4, max: 30 }),
   })
   .map(({ bounds: [one, other], ...rest }) =>
-    one && other && one > other ? { ...rest, min: other, max: one } : { ...rest, min: one, max: other },
+    one && other && one > other
+      ? { ...rest, min: other, max: one }
+      : { ...rest, min: one, max: other },
   );
 
 type Drawn<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
@@ -157,23 +162,27 @@ async function expectList(products: Product[], asked: Query) {
   }
 }
 
-it.each([1, 2, 3])('agrees with a plain filter while catalogue %i changes', async (seed) => {
-  const stores: Store[] = [];
-  for (const city of cities) stores.push(await market.open({ city }));
-  const world = new World(stores);
-  for (const first of fc.sample(step, { seed, numRuns: 70, unbiased: true })) {
-    await world.apply({ ...first, action: 'add' });
-  }
-
-  const round = fc.record({
-    steps: fc.array(step, { minLength: 6, maxLength: 6 }),
-    queries: fc.array(query, { minLength: 10, maxLength: 10 }),
-  });
-  for (const { steps, queries } of fc.sample(round, { seed, numRuns: 8, unbiased: true })) {
-    for (const each of steps) await world.apply(each);
-    for (const { store, ...asked } of queries) {
-      const sellerId = store === undefined ? undefined : stores[store]?.seller.id;
-      await expectList(world.visible(), { ...asked, sellerId });
+it.each([1, 2, 3])(
+  'agrees with a plain filter while catalogue %i changes',
+  async (seed) => {
+    const stores: Store[] = [];
+    for (const city of cities) stores.push(await market.open({ city }));
+    const world = new World(stores);
+    for (const first of fc.sample(step, { seed, numRuns: 70, unbiased: true })) {
+      await world.apply({ ...first, action: 'add' });
     }
-  }
-}, 120_000);
+
+    const round = fc.record({
+      steps: fc.array(step, { minLength: 6, maxLength: 6 }),
+      queries: fc.array(query, { minLength: 10, maxLength: 10 }),
+    });
+    for (const { steps, queries } of fc.sample(round, { seed, numRuns: 8, unbiased: true })) {
+      for (const each of steps) await world.apply(each);
+      for (const { store, ...asked } of queries) {
+        const sellerId = store === undefined ? undefined : stores[store]?.seller.id;
+        await expectList(world.visible(), { ...asked, sellerId });
+      }
+    }
+  },
+  120_000,
+);

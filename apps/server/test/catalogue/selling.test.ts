@@ -138,7 +138,8 @@ describe('favourites', () => {
   it("removes one without touching another shopper's, and saves none from abroad", async () => {
     const params = { productId: (await makeProduct(await market.open())).id };
     const [leaver, keeper] = [await signIn(server), await signIn(server)];
-    for (const shopper of [leaver, keeper]) await shopper.call('PUT /favourites/:productId', { params });
+    for (const shopper of [leaver, keeper])
+      await shopper.call('PUT /favourites/:productId', { params });
     await leaver.call('DELETE /favourites/:productId', { params });
 
     expect(await leaver.call('GET /favourites/ids')).toEqual({ ids: [] });

@@ -35,7 +35,13 @@ interface CellSums {
 
 /** A cell counts towards a filter's own numbers when it passes the other three. */
 function addUpCells(cells: CellCount[] | null, filter: Filter): CellSums {
-  const sums = { total: 0, onSale: 0, includeSoldOut: 0, conditions: new Map<string, number>(), cities: new Map<string, number>() };
+  const sums = {
+    total: 0,
+    onSale: 0,
+    includeSoldOut: 0,
+    conditions: new Map<string, number>(),
+    cities: new Map<string, number>(),
+  };
   for (const [city, condition, onSale, inStock, count] of cells ?? []) {
     const cityFits = filter.city === undefined || filter.city === city;
     const conditionFits = !filter.condition?.length || filter.condition.includes(condition);

@@ -38,7 +38,10 @@ function pageReader<Row>(text: (source: Source, sort: ProductSort) => string): P
   return async (db, filter, { sort, take, after }) => {
     const values = filterValues(filter);
     const position = after ?? startOf(sort, values);
-    const [row] = await statements[sourceOf(filter)][sort](db, Object.assign(values, position, { take }));
+    const [row] = await statements[sourceOf(filter)][sort](
+      db,
+      Object.assign(values, position, { take }),
+    );
     return row as Row;
   };
 }
