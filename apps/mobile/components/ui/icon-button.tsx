@@ -16,11 +16,15 @@ const variants = {
   overlay: { disc: 'bg-black/50', tone: 'white' },
 } satisfies Record<string, { disc: string; tone: Tone }>;
 
+const sizes = { md: { disc: 'h-10 w-10', icon: 21 }, sm: { disc: 'h-8 w-8', icon: 18 } };
+
 export interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
   variant?: keyof typeof variants;
+  /** Of the drawn disc. The target stays the same. */
+  size?: keyof typeof sizes;
   tone?: Tone;
   badge?: number;
   selected?: boolean;
@@ -33,6 +37,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
+  size = 'md',
   tone = variants[variant].tone,
   badge = 0,
   selected,
@@ -48,9 +53,13 @@ export function IconButton({
       className={cx('h-11 w-11 items-center justify-center', className)}
     >
       <View
-        className={cx('h-10 w-10 items-center justify-center rounded-full', variants[variant].disc)}
+        className={cx(
+          'items-center justify-center rounded-full',
+          sizes[size].disc,
+          variants[variant].disc,
+        )}
       >
-        <Icon name={icon} size={21} tone={tone} />
+        <Icon name={icon} size={sizes[size].icon} tone={tone} />
       </View>
       <CountDot count={badge} className="end-0 top-0" />
     </Tappable>
