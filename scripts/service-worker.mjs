@@ -16,12 +16,9 @@ export async function writeServiceWorker(webDir) {
 
   const shell = [...page.matchAll(/(?:src|href)="(\/[^"]+)"/g)].map((match) => match[1]);
   const fonts = exported.filter((file) => /\.(ttf|woff2)$/.test(file));
-  const routes = offlineRoutes.flatMap((route) => {
-    const isChunk = (file) => file.endsWith('.js') && path.basename(file).startsWith(`${route}-`);
-    const chunks = exported.filter(isChunk);
-    if (chunks.length === 0) throw new Error(`The web build has no chunk for the route ${route}`);
-    return chunks;
-  });
+  const routes = exported.filter((file) =>
+    offlineRoutes.some((route) => file.endsWith('.js') && file.includes(`/${route}-`)),
+  );
 
   const id = createHash('sha256').update(page).update(exported.join()).digest('hex').slice(0, 16);
   const build = { id, files: [...new Set([...shell, ...fonts, ...routes])] };
