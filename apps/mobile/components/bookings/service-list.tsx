@@ -1,7 +1,6 @@
 import { isServiceType } from '@city-market/core/service-types';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { ListSearch } from '@/components/listings/list-search';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -33,15 +32,17 @@ export function ServiceList(): ReactNode {
       scroll={false}
       headerContent={<ListSearch key={params.q} q={params.q} placeholder={t('searchServices')} />}
     >
-      <View className="pt-3">
-        <ServiceTypeChips value={type} onChange={(next) => router.setParams({ type: next })}>
-          <Chip
-            label={common('all')}
-            selected={!type}
-            onPress={() => router.setParams({ type: undefined })}
-          />
-        </ServiceTypeChips>
-      </View>
+      <ServiceTypeChips
+        className="pt-3"
+        value={type}
+        onChange={(next) => router.setParams({ type: next })}
+      >
+        <Chip
+          label={common('all')}
+          selected={!type}
+          onPress={() => router.setParams({ type: undefined })}
+        />
+      </ServiceTypeChips>
       <PagedList
         query={services}
         renderItem={(service) => <ServiceCard service={service} />}

@@ -16,7 +16,7 @@ export const serviceIcons: Record<ServiceType, IconName> = {
 interface ServiceTypeChipsProps {
   value?: ServiceType;
   onChange: (type: ServiceType) => void;
-  wrap?: boolean;
+  className?: string;
   /** Chips that come before the types. */
   children?: ReactNode;
 }
@@ -24,12 +24,12 @@ interface ServiceTypeChipsProps {
 export function ServiceTypeChips({
   value,
   onChange,
-  wrap,
+  className,
   children,
 }: ServiceTypeChipsProps): ReactNode {
   const language = useLanguage();
   return (
-    <ChipRow wrap={wrap}>
+    <ChipRow className={className}>
       {children}
       {serviceTypes.map((type) => (
         <Chip

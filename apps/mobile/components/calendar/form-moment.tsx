@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormField } from '@/components/ui/form/use-form-field';
 import { MomentField } from './moment-field';
-import type { MomentFieldProps } from './moment-props';
+import type { MomentFieldProps } from './moment-face';
 
 type FormMomentProps = Omit<MomentFieldProps, 'value' | 'onChange' | 'error'> & { name: string };
 

@@ -3,17 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Field, fieldBox } from '@/components/ui/field';
-import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { Tappable } from '@/components/ui/tappable';
-import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/today';
 import { commonMessages } from '@/i18n/messages/common';
-import { useFormat } from '@/i18n/use-format';
 import { useMessages } from '@/i18n/use-messages';
 import { useLanguage } from '@/stores/preferences';
 import { useColors, useScheme } from '@/theme/use-theme';
-import type { MomentFieldProps } from './moment-props';
+import { MomentFace, useMomentText, type MomentFieldProps } from './moment-face';
 
 /** The pickers work in UTC, so that the phone's own zone and its clock changes play no part. */
 const timeZoneName = 'UTC';
@@ -28,13 +25,12 @@ export function MomentField({
   ...field
 }: MomentFieldProps): ReactNode {
   const t = useMessages(commonMessages);
-  const format = useFormat();
   const today = useToday();
   const look = { locale: useLanguage(), themeVariant: useScheme(), accentColor: useColors().brand };
   const [draft, setDraft] = useState<Date>();
   const isDate = mode === 'date';
   const current = new Date(isDate ? `${value || today}T12:00Z` : `${today}T${value || '09:00'}Z`);
-  const shown = value ? format[mode](current, timeZoneName) : t('choose');
+  const shown = useMomentText({ mode, value });
   const picker = { mode, timeZoneName, minimumDate: earliest ? new Date(earliest) : undefined };
 
   function choose(moment: Date): void {
@@ -58,10 +54,7 @@ export function MomentField({
         onPress={open}
         className={fieldBox(field.error)}
       >
-        <Text tone={value ? 'ink' : 'muted'} className="flex-1">
-          {shown}
-        </Text>
-        <Icon name={isDate ? 'calendar-outline' : 'time-outline'} tone="muted" />
+        <MomentFace mode={mode} value={value} />
       </Tappable>
       <Sheet
         open={draft !== undefined}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Field, fieldBox } from '@/components/ui/field';
 import { fontFamily } from '@/theme/typography';
 import { useColors, useScheme } from '@/theme/use-theme';
-import type { MomentFieldProps } from './moment-props';
+import { MomentFace, type MomentFieldProps } from './moment-face';
 
 export function MomentField({
   mode,
@@ -18,6 +18,7 @@ export function MomentField({
   const [unfinished, setUnfinished] = useState<string>();
   const [focused, setFocused] = useState(false);
   const style = {
+    opacity: focused ? 1 : 0,
     color: useColors().ink,
     colorScheme: useScheme(),
     fontFamily: fontFamily('en', false),
@@ -37,6 +38,8 @@ export function MomentField({
   return (
     <Field {...field}>
       <View className={fieldBox(field.error, focused)}>
+        {/* The browser words a date in its own locale, so its field shows only while in use. */}
+        {!focused && <MomentFace mode={mode} value={value} />}
         <input
           type={mode}
           aria-label={accessibilityLabel ?? field.label}
@@ -46,7 +49,8 @@ export function MomentField({
           onChange={change}
           onFocus={() => setFocused(true)}
           onBlur={leave}
-          className="min-w-0 flex-1 self-stretch border-0 bg-transparent p-0 text-[16px] outline-none"
+          onClick={({ currentTarget }) => currentTarget.showPicker()}
+          className="absolute inset-0 h-full w-full border-0 bg-transparent px-3.5 text-[16px] outline-none"
           style={style}
         />
       </View>

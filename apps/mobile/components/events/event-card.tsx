@@ -54,10 +54,10 @@ export function EventCard({ event, className }: EventCardProps): ReactNode {
           path={photo?.cardPath}
           placeholder={photo?.thumbhash}
           icon="ticket-outline"
-          className="h-32 w-full rounded-t-3xl"
+          className="aspect-[4/3] w-full"
         />
         {typeof event.distanceKm === 'number' && (
-          <View className="absolute end-3 top-3">
+          <View className="absolute end-2 top-2">
             <Badge
               icon="navigate"
               tint="brand"

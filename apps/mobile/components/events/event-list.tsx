@@ -1,7 +1,6 @@
 import type { Point } from '@city-market/core/distance';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { ListSearch } from '@/components/listings/list-search';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -39,27 +38,26 @@ export function EventList(): ReactNode {
       scroll={false}
       headerContent={<ListSearch q={q} placeholder={t('searchEvents')} />}
     >
-      <View className="pt-3">
-        <ChipRow>
-          {browsingPoint && (
-            <Chip
-              label={t('nearest')}
-              selected={near === browsingPoint}
-              onPress={() => setOrder({ by: 'distance' })}
-            />
-          )}
-          <Chip label={t('soonest')} selected={!near} onPress={() => setOrder({ by: 'date' })} />
+      <ChipRow className="pt-3">
+        {browsingPoint && (
           <Chip
-            label={t('useMyLocation')}
-            icon="navigate-outline"
-            selected={position !== undefined}
-            onPress={() => void locate()}
+            label={t('nearest')}
+            selected={near === browsingPoint}
+            onPress={() => setOrder({ by: 'distance' })}
           />
-        </ChipRow>
-      </View>
+        )}
+        <Chip label={t('soonest')} selected={!near} onPress={() => setOrder({ by: 'date' })} />
+        <Chip
+          label={t('useMyLocation')}
+          icon="navigate-outline"
+          selected={position !== undefined}
+          onPress={() => void locate()}
+        />
+      </ChipRow>
       <PagedList
         query={events}
-        renderItem={(event) => <EventCard event={event} />}
+        columns={2}
+        renderItem={(event) => <EventCard event={event} className="grow" />}
         empty={
           <EmptyState
             icon="ticket-outline"

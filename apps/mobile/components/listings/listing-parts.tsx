@@ -34,7 +34,7 @@ export function ListingPhotos({ photos, title }: Pick<Service, 'photos' | 'title
           key={path}
           path={path}
           label={t('photoOf', { number: index + 1, title })}
-          className="h-44 rounded-3xl"
+          className="h-56 rounded-3xl"
           style={{ width }}
         />
       ))}

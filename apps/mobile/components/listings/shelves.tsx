@@ -24,7 +24,7 @@ export function HomeServices(): ReactNode {
   return (
     <Shelf title={t('bookAService')} all="/services" lead={types}>
       {items.map((service) => (
-        <ServiceCard key={service.id} service={service} className="w-72" />
+        <ServiceCard key={service.id} service={service} className="w-72 justify-center" />
       ))}
     </Shelf>
   );
@@ -37,7 +37,7 @@ export function HomeEvents(): ReactNode {
   return (
     <Shelf title={t(near ? 'eventsNearYou' : 'upcomingEvents')} all="/events">
       {items.map((event) => (
-        <EventCard key={event.id} event={event} className="w-64" />
+        <EventCard key={event.id} event={event} className="w-52" />
       ))}
     </Shelf>
   );
@@ -52,12 +52,12 @@ export function ServicesAndEvents(filter: { sellerId: string } | { q: string }):
     <>
       <Shelf title={t('services')} all={{ pathname: '/services', params: filter }}>
         {services.items.map((service) => (
-          <ServiceCard key={service.id} service={service} className="w-72" />
+          <ServiceCard key={service.id} service={service} className="w-72 justify-center" />
         ))}
       </Shelf>
       <Shelf title={t('events')} all={{ pathname: '/events', params: filter }}>
         {events.items.map((event) => (
-          <EventCard key={event.id} event={event} className="w-64" />
+          <EventCard key={event.id} event={event} className="w-52" />
         ))}
       </Shelf>
     </>

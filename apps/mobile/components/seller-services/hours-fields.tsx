@@ -118,28 +118,18 @@ export function ClosedDatesField({ name }: { name: string }): ReactNode {
   const format = useFormat();
   const today = useToday();
   const { value, error, setValue } = useFormField<Day[]>(name);
-  const [chosen, setChosen] = useState('');
   const coming = value.filter((date) => date >= today);
-
-  function add(): void {
-    setValue([...new Set([...coming, chosen])].sort());
-    setChosen('');
-  }
 
   return (
     <>
-      <View className="flex-row items-end gap-2">
-        <MomentField
-          mode="date"
-          className="flex-1"
-          label={t('dayOff')}
-          earliest={today}
-          value={chosen}
-          error={error}
-          onChange={setChosen}
-        />
-        <Button label={common('add')} variant="secondary" disabled={!chosen} onPress={add} />
-      </View>
+      <MomentField
+        mode="date"
+        label={t('dayOff')}
+        earliest={today}
+        value=""
+        error={error}
+        onChange={(date) => setValue([...new Set([...coming, date])].sort())}
+      />
       {coming.length > 0 && (
         <ChipRow wrap>
           {coming.map((date) => (

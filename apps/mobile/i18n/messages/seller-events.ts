@@ -55,7 +55,7 @@ export const sellerEventMessages = defineMessages({
   code: { en: 'Ticket code', ar: 'رمز التذكرة' },
   codeHint: { en: 'It is printed under the QR code', ar: 'تجده أسفل رمز QR' },
   check: { en: 'Check in', ar: 'تسجيل الحضور' },
-  admitted: { en: 'Welcome in', ar: 'التذكرة صالحة' },
+  admitted: { en: 'Valid ticket', ar: 'التذكرة صالحة' },
   refused: { en: 'Do not admit', ar: 'الدخول مرفوض' },
   notChecked: { en: 'Not checked', ar: 'تعذّر التحقق' },
   usedAt: { en: 'Checked in {time}', ar: 'سُجّل الدخول بها {time}' },

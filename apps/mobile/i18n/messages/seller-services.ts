@@ -34,7 +34,7 @@ export const sellerServiceMessages = defineMessages({
     ar: 'حدّد يومًا واحدًا على الأقل تتسع ساعاته لموعد كامل',
   },
   closedDates: { en: 'Days off', ar: 'أيام العطل' },
-  dayOff: { en: 'Date of a day off', ar: 'تاريخ العطلة' },
+  dayOff: { en: 'Add a day off', ar: 'أضف يوم عطلة' },
   bookingsKept: {
     en: 'Bookings already made keep their time, whatever you change here.',
     ar: 'تبقى الحجوزات القائمة في مواعيدها مهما غيّرت هنا.',
