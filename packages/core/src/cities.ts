@@ -88,7 +88,7 @@ export const cities: Readonly<Record<CountryCode, readonly [City, ...City[]]>> =
 };
 
 /** A name without what varies between spellings: case, accents, vowel marks, spaces, the article. */
-export function spellingKey(name: string): string {
+function spellingKey(name: string): string {
   return cleanTyped(name)
     .normalize('NFD')
     .toLowerCase()

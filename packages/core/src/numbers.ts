@@ -33,26 +33,24 @@ export function parseDecimal(typed: string, decimals: number): Parsed<number> {
     .replace(/[\s٬]+/g, ' ');
   if (text === '') return refused('required');
   if (/^[-−] ?[\d.,٫]/.test(text)) return refused('too_small', 0);
-  if (decimals > 0 && readsBothWays(text, decimals)) return refused('ambiguous_amount');
+  if (readsBothWays(text, decimals)) return refused('ambiguous_amount');
 
-  const isGroupedCount = decimals === 0 && groupedInThrees.test(text) && !text.includes('.');
-  if (decimals === 0 && !isGroupedCount && readsBothWays(text, 0)) return refused('not_whole');
-  const { whole, fraction } = isGroupedCount
-    ? { whole: text, fraction: '' }
-    : splitAtDecimalMark(text);
+  const { whole, fraction } = splitAtDecimalMark(text);
   const wellFormed = (/^\d*$/.test(whole) || groupedInThrees.test(whole)) && /^\d*$/.test(fraction);
   if (!wellFormed || whole + fraction === '') return refused('not_a_number');
 
   const significant = fraction.replace(/0+$/, '');
-  if (significant.length > decimals) {
-    return decimals === 0 ? refused('not_whole') : refused('too_many_decimals', decimals);
-  }
+  if (significant.length > decimals) return refused('too_many_decimals', decimals);
   const value = Number(whole.replace(/\D/g, '') + significant.padEnd(decimals, '0'));
   return Number.isSafeInteger(value) ? accepted(value) : refused('invalid');
 }
 
 export function parseWholeNumber(typed: string): Parsed<number> {
-  return parseDecimal(typed, 0);
+  // In a count, a comma before three digits can only separate thousands.
+  const parsed = parseDecimal(cleanTyped(typed).replace(/^([1-9]\d{0,2})[,،](\d{3})$/, '$1$2'), 0);
+  const hasDecimals =
+    !parsed.ok && ['too_many_decimals', 'ambiguous_amount'].includes(parsed.problem);
+  return hasDecimals ? refused('not_whole') : parsed;
 }
 
 /** A whole number with Latin digits and commas between thousands, in either language. */

@@ -17,7 +17,7 @@ export function parseTransferAlias(typed: string, country: CountryCode): Parsed<
   const text = cleanTyped(typed);
   if (text === '') return refused('required');
   // Long numbers are printed in groups; a name with a space in it is a mistake.
-  const isGroupedNumber = /^(\+|[a-z]{2})?\d[\da-z]*([\s-]+[\da-z]+)+$/i.test(text);
+  const isGroupedNumber = /^(\+|[a-z]{2})?\d[\d\s-]{7,}$/i.test(text);
   const alias = isGroupedNumber ? text.replace(/[\s-]/g, '') : text;
   const fits = shapes[country].some((shape) => shape.test(alias));
   return fits ? accepted(alias) : refused('invalid');
