@@ -1,3 +1,4 @@
+import { countries } from '@city-market/core/countries';
 import { eventLimits } from '@city-market/core/tickets';
 import { useState, type ReactNode } from 'react';
 import { NoOwnEvents } from '@/components/seller-events/own-event-list';
@@ -67,10 +68,10 @@ export function CheckInScreen(): ReactNode {
   const events = useOwnEvents('current');
   const [chosenId, setChosenId] = useState<string>();
   const eventId = chosenId ?? events.items[0]?.id;
-  const options = events.items.map(({ id, title, startsAt }) => ({
+  const options = events.items.map(({ id, title, startsAt, country }) => ({
     value: id,
     label: title,
-    hint: format.dateTime(startsAt),
+    hint: format.dateTime(startsAt, countries[country].timeZone),
   }));
 
   return (

@@ -3,7 +3,7 @@ import { cityName } from '@city-market/core/cities';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Badge } from '@/components/ui/badge';
+import { GoldBadge } from '@/components/products/badges';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -43,7 +43,6 @@ export function ListingPhotos({ photos, title }: Pick<Service, 'photos' | 'title
 }
 
 export function ListingSeller({ seller }: Pick<Service, 'seller'>): ReactNode {
-  const t = useMessages(listingMessages);
   const language = useLanguage();
   return (
     <Card onPress={() => router.push(`/sellers/${seller.id}`)}>
@@ -57,7 +56,7 @@ export function ListingSeller({ seller }: Pick<Service, 'seller'>): ReactNode {
             <Text variant="caption" tone="muted">
               {cityName(seller.city, language)}
             </Text>
-            {seller.tier === 'gold' && <Badge label={t('gold')} tint="gold" icon="ribbon" />}
+            {seller.tier === 'gold' && <GoldBadge />}
             {seller.ratingCount > 0 && (
               <Stars compact rating={seller.rating} count={seller.ratingCount} />
             )}

@@ -1,4 +1,5 @@
 import { cities } from '@city-market/core/cities';
+import type { CountryCode } from '@city-market/core/countries';
 import type { Point } from '@city-market/core/distance';
 import { eventLimits } from '@city-market/core/tickets';
 import type { ReactNode } from 'react';
@@ -15,12 +16,16 @@ import { useFormField } from '@/components/ui/form/use-form-field';
 import { useToday } from '@/hooks/today';
 import { sellerEventMessages } from '@/i18n/messages/seller-events';
 import { useMessages } from '@/i18n/use-messages';
-import { useCountry } from '@/stores/preferences';
 import { blankTicketType, type TicketTypeValues } from './event-values';
 
-function VenuePin(): ReactNode {
+interface InCountry {
+  /** The business's, which its owner may not be browsing. */
+  country: CountryCode;
+}
+
+function VenuePin({ country }: InCountry): ReactNode {
   const t = useMessages(sellerEventMessages);
-  const [capital] = cities[useCountry()];
+  const [capital] = cities[country];
   const { value, error, setValue } = useFormField<Point | null>('pin');
   return (
     <Field label={t('pin')} error={error}>
@@ -29,7 +34,7 @@ function VenuePin(): ReactNode {
   );
 }
 
-function TicketTypes(): ReactNode {
+function TicketTypes({ country }: InCountry): ReactNode {
   const t = useMessages(sellerEventMessages);
   const { value: types, setValue } = useFormField<TicketTypeValues[]>('ticketTypes');
   return (
@@ -44,6 +49,7 @@ function TicketTypes(): ReactNode {
           />
           <View className="flex-row gap-2">
             <FormAmount
+              country={country}
               name={`ticketTypes.${index}.priceMinor`}
               label={t('price')}
               className="flex-1"
@@ -78,7 +84,7 @@ function TicketTypes(): ReactNode {
   );
 }
 
-export function EventFields({ hasSales }: { hasSales: boolean }): ReactNode {
+export function EventFields({ country, hasSales }: InCountry & { hasSales: boolean }): ReactNode {
   const t = useMessages(sellerEventMessages);
   const today = useToday();
   return (
@@ -98,9 +104,9 @@ export function EventFields({ hasSales }: { hasSales: boolean }): ReactNode {
         />
         <FormMoment name="time" mode="time" label={t('time')} />
         <FormText name="venue" label={t('venue')} />
-        <VenuePin />
+        <VenuePin country={country} />
       </CardSection>
-      <TicketTypes />
+      <TicketTypes country={country} />
     </>
   );
 }

@@ -1,16 +1,18 @@
 import type { CityEvent } from '@city-market/core/api/events';
+import type { CountryCode } from '@city-market/core/countries';
 import { eventRunsMs } from '@city-market/core/tickets';
 import { minuteMs } from '@city-market/core/zoned-time';
 import { useState, type ReactNode } from 'react';
-import { changedFields } from '@/components/listings/changed-fields';
+import { WhenLoaded } from '@/components/business/when-loaded';
 import { EndingButton } from '@/components/listings/ending-button';
+import { onlyChanged } from '@/components/ui/form/changes';
 import { Form, FormError, SubmitButton } from '@/components/ui/form/form';
 import { useRules } from '@/components/ui/form/rules';
 import { useForm } from '@/components/ui/form/use-form';
 import { goBack } from '@/components/ui/go-back';
-import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { toast } from '@/components/ui/toast';
+import { useBusiness } from '@/hooks/business';
 import {
   cancelEvent,
   createEvent,
@@ -22,7 +24,6 @@ import { useServerNow } from '@/hooks/server-now';
 import { commonMessages } from '@/i18n/messages/common';
 import { sellerEventMessages } from '@/i18n/messages/seller-events';
 import { useMessages } from '@/i18n/use-messages';
-import { useCountry } from '@/stores/preferences';
 import { EventFields } from './event-fields';
 import { blankEvent, eventBody, eventSchema, eventValues } from './event-values';
 import { OwnEventCard } from './own-event-card';
@@ -56,10 +57,9 @@ function EndEvent({ event }: { event: CityEvent }): ReactNode {
   );
 }
 
-function EventForm({ event }: { event?: CityEvent }): ReactNode {
+function EventForm({ country, event }: { country: CountryCode; event?: CityEvent }): ReactNode {
   const t = useMessages(sellerEventMessages);
   const common = useMessages(commonMessages);
-  const country = useCountry();
   const [initialValues] = useState(event ? eventValues(event) : blankEvent);
   const form = useForm({
     initialValues,
@@ -67,7 +67,7 @@ function EventForm({ event }: { event?: CityEvent }): ReactNode {
     onSubmit: (values) => {
       const body = eventBody(values, country);
       if (!event) return createEvent(body);
-      return updateEvent(event.id, changedFields(eventBody(initialValues, country), body));
+      return updateEvent(event.id, onlyChanged(body, body, eventBody(initialValues, country)));
     },
     onDone: () => {
       toast.success(common('saved'));
@@ -84,7 +84,7 @@ function EventForm({ event }: { event?: CityEvent }): ReactNode {
   return (
     <Form form={form} guard>
       <Screen form title={t(event ? 'editEvent' : 'addEvent')} footer={footer}>
-        <EventFields hasSales={hasSales(event)} />
+        <EventFields country={country} hasSales={hasSales(event)} />
         {event && <EndEvent event={event} />}
       </Screen>
     </Form>
@@ -94,22 +94,31 @@ function EventForm({ event }: { event?: CityEvent }): ReactNode {
 /** An event that has started or was cancelled can no longer be edited. */
 function SavedEvent({ id }: { id: string }): ReactNode {
   const t = useMessages(sellerEventMessages);
-  const query = useOwnEvent(id);
-  if (query.data?.status === 'upcoming') return <EventForm event={query.data} />;
   return (
-    <Screen title={t('event')}>
-      <QueryState query={query}>
-        {(event) => (
-          <>
+    <WhenLoaded title={t('event')} query={useOwnEvent(id)}>
+      {(event) =>
+        event.status === 'upcoming' ? (
+          <EventForm country={event.country} event={event} />
+        ) : (
+          <Screen title={t('event')}>
             <OwnEventCard event={event} />
             <EndEvent event={event} />
-          </>
-        )}
-      </QueryState>
-    </Screen>
+          </Screen>
+        )
+      }
+    </WhenLoaded>
+  );
+}
+
+function NewEvent(): ReactNode {
+  const t = useMessages(sellerEventMessages);
+  return (
+    <WhenLoaded title={t('addEvent')} query={useBusiness()}>
+      {({ country }) => <EventForm country={country} />}
+    </WhenLoaded>
   );
 }
 
 export function EventEditor({ id }: { id: string }): ReactNode {
-  return id === 'new' ? <EventForm /> : <SavedEvent id={id} />;
+  return id === 'new' ? <NewEvent /> : <SavedEvent id={id} />;
 }

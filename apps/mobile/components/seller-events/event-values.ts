@@ -73,7 +73,7 @@ function startOf(date: Day, time: string, country: CountryCode): Date {
   return instantAt(date, minutesOf(time), countries[country].timeZone);
 }
 
-export function eventBody(values: EventValues, country: CountryCode): EventBody {
+export function eventBody(values: EventValues, country: CountryCode): Required<EventBody> {
   const { date, time, pin, ticketTypes, ...fields } = values;
   if (!pin) throw new Error('The pin was read before its rule passed');
   return {

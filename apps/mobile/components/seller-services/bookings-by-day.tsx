@@ -1,4 +1,5 @@
 import type { QueuedOrder } from '@city-market/core/api/order-shapes';
+import { countries } from '@city-market/core/countries';
 import { shiftDay, type Day } from '@city-market/core/zoned-time';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -24,14 +25,15 @@ const daysInStrip = 14;
 
 function BookingCard({ order }: { order: QueuedOrder }): ReactNode {
   const format = useFormat();
+  const { timeZone } = countries[order.country];
   return (
     <Card className="flex-row gap-3" onPress={() => router.push(`/seller/orders/${order.id}`)}>
       <View className="border-e border-line pe-3">
         <Text bold tone="brand">
-          {order.startsAt && format.time(order.startsAt)}
+          {order.startsAt && format.time(order.startsAt, timeZone)}
         </Text>
         <Text variant="caption" tone="muted">
-          {order.endsAt && format.time(order.endsAt)}
+          {order.endsAt && format.time(order.endsAt, timeZone)}
         </Text>
       </View>
       <View className="flex-1 gap-1">

@@ -1,8 +1,9 @@
 import type { Service } from '@city-market/core/api/bookings';
+import type { CountryCode } from '@city-market/core/countries';
 import { serviceTypeNames, serviceTypes } from '@city-market/core/service-types';
 import { useState, type ReactNode } from 'react';
+import { WhenLoaded } from '@/components/business/when-loaded';
 import { EndingButton } from '@/components/listings/ending-button';
-import { changedFields } from '@/components/listings/changed-fields';
 import { FormPhotos } from '@/components/uploads/form-photos';
 import { CardSection } from '@/components/ui/card-section';
 import {
@@ -12,14 +13,15 @@ import {
   FormText,
   FormWhole,
 } from '@/components/ui/form/fields';
+import { onlyChanged } from '@/components/ui/form/changes';
 import { Form, FormError, SubmitButton } from '@/components/ui/form/form';
 import { useRules } from '@/components/ui/form/rules';
 import { useForm } from '@/components/ui/form/use-form';
 import { goBack } from '@/components/ui/go-back';
 import { Notice } from '@/components/ui/notice';
-import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { toast } from '@/components/ui/toast';
+import { useBusiness } from '@/hooks/business';
 import {
   createService,
   deleteService,
@@ -29,13 +31,13 @@ import {
 import { commonMessages } from '@/i18n/messages/common';
 import { sellerServiceMessages } from '@/i18n/messages/seller-services';
 import { useMessages } from '@/i18n/use-messages';
-import { useCountry, useLanguage } from '@/stores/preferences';
+import { useLanguage } from '@/stores/preferences';
 import { ClosedDatesField, WeeklyHoursField } from './hours-fields';
 import { blankService, serviceBody, serviceSchema, serviceValues } from './service-values';
 
 const list = '/seller/services';
 
-function ServiceFields(): ReactNode {
+function ServiceFields({ country }: { country: CountryCode }): ReactNode {
   const t = useMessages(sellerServiceMessages);
   const language = useLanguage();
   const types = serviceTypes.map((value) => ({ value, label: serviceTypeNames[value][language] }));
@@ -49,7 +51,7 @@ function ServiceFields(): ReactNode {
         <FormSwitch name="atHome" label={t('atHome')} hint={t('atHomeHint')} />
       </CardSection>
       <CardSection icon="pricetag-outline" title={t('appointment')}>
-        <FormAmount name="priceMinor" label={t('price')} />
+        <FormAmount name="priceMinor" country={country} label={t('price')} />
         <FormWhole name="durationMin" label={t('duration')} suffix={t('minutes')} />
         <FormWhole name="capacity" label={t('capacity')} />
       </CardSection>
@@ -63,18 +65,17 @@ function ServiceFields(): ReactNode {
   );
 }
 
-function ServiceForm({ service }: { service?: Service }): ReactNode {
+function ServiceForm({ country, service }: { country: CountryCode; service?: Service }): ReactNode {
   const t = useMessages(sellerServiceMessages);
   const common = useMessages(commonMessages);
-  const country = useCountry();
   const [initialValues] = useState(service ? serviceValues(service) : blankService);
   const form = useForm({
     initialValues,
-    schema: serviceSchema(useRules(), t('noSlotFits')),
+    schema: serviceSchema(useRules(), country, t('noSlotFits')),
     onSubmit: (values) => {
       const body = serviceBody(values, country);
       if (!service) return createService(body);
-      return updateService(service.id, changedFields(serviceBody(initialValues, country), body));
+      return updateService(service.id, onlyChanged(body, values, initialValues));
     },
     onDone: () => {
       toast.success(common('saved'));
@@ -92,7 +93,7 @@ function ServiceForm({ service }: { service?: Service }): ReactNode {
     <Form form={form} guard>
       <Screen form title={t(service ? 'editService' : 'addService')} footer={footer}>
         {service && <Notice tint="info">{t('bookingsKept')}</Notice>}
-        <ServiceFields />
+        <ServiceFields country={country} />
         {service && (
           <EndingButton
             label={t('deleteService')}
@@ -108,15 +109,22 @@ function ServiceForm({ service }: { service?: Service }): ReactNode {
 
 function SavedServiceForm({ id }: { id: string }): ReactNode {
   const t = useMessages(sellerServiceMessages);
-  const query = useOwnService(id);
-  if (query.data) return <ServiceForm service={query.data} />;
   return (
-    <Screen title={t('editService')}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
+    <WhenLoaded title={t('editService')} query={useOwnService(id)}>
+      {(service) => <ServiceForm country={service.country} service={service} />}
+    </WhenLoaded>
+  );
+}
+
+function NewServiceForm(): ReactNode {
+  const t = useMessages(sellerServiceMessages);
+  return (
+    <WhenLoaded title={t('addService')} query={useBusiness()}>
+      {({ country }) => <ServiceForm country={country} />}
+    </WhenLoaded>
   );
 }
 
 export function ServiceEditor({ id }: { id: string }): ReactNode {
-  return id === 'new' ? <ServiceForm /> : <SavedServiceForm id={id} />;
+  return id === 'new' ? <NewServiceForm /> : <SavedServiceForm id={id} />;
 }

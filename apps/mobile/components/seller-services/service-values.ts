@@ -59,13 +59,17 @@ export function serviceBody(values: ServiceValues, country: CountryCode): NewSer
   };
 }
 
-export function serviceSchema(rules: Rules, noSlotFits: string): AnyObjectSchema {
+export function serviceSchema(
+  rules: Rules,
+  country: CountryCode,
+  noSlotFits: string,
+): AnyObjectSchema {
   const { minDurationMin, maxDurationMin } = serviceLimits;
   return object({
     title: rules.text({ max: limits.titleLength }),
     description: rules.text({ max: limits.descriptionLength, optional: true }),
     type: rules.choice(),
-    priceMinor: rules.amount(),
+    priceMinor: rules.amount({ country }),
     durationMin: rules.whole({ min: minDurationMin, max: maxDurationMin }),
     capacity: rules.whole({ min: 1, max: serviceLimits.capacity }),
     hours: mixed<WeeklyHours>().test('fits', noSlotFits, (hours = {}, { parent }) => {

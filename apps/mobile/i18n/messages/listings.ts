@@ -11,7 +11,6 @@ export const listingMessages = defineMessages({
   from: { en: 'From', ar: 'ابتداءً من' },
   kmAway: { en: '{km} km', ar: '{km} كم' },
   soldOut: { en: 'Sold out', ar: 'نفدت التذاكر' },
-  gold: { en: 'Gold', ar: 'ذهبي' },
   paused: {
     en: 'This seller is not taking orders right now.',
     ar: 'هذا البائع لا يستقبل الطلبات حاليًا.',
