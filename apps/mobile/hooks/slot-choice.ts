@@ -16,10 +16,15 @@ export interface SlotChoice {
   pick: (slot: Slot) => void;
 }
 
+/** Where each service's slot was last picked, so that a lost race reopens on that day. */
+const lastViews = new Map<string, { from?: Day; date?: Day }>();
+
 /** A shopper's way through a service's calendar. It opens on the first day with a free slot. */
 export function useSlotChoice(serviceId: string): SlotChoice {
-  const [from, setFrom] = useState<Day>();
-  const [picked, setPicked] = useState<{ date?: Day; slotId?: string }>({});
+  const [from, setFrom] = useState(lastViews.get(serviceId)?.from);
+  const [picked, setPicked] = useState<{ date?: Day; slotId?: string }>({
+    date: lastViews.get(serviceId)?.date,
+  });
   const calendar = useCalendar(serviceId, from);
   const days = calendar.data ?? [];
   const day =
@@ -39,6 +44,7 @@ export function useSlotChoice(serviceId: string): SlotChoice {
     },
     pick({ id }) {
       void selectionAsync();
+      lastViews.set(serviceId, { from, date: day?.date });
       setPicked({ date: day?.date, slotId: id });
     },
   };

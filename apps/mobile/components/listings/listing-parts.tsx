@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GoldBadge } from '@/components/products/badges';
+import { SellerLogo } from '@/components/sellers/seller-logo';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -47,7 +48,7 @@ export function ListingSeller({ seller }: Pick<Service, 'seller'>): ReactNode {
   return (
     <Card onPress={() => router.push(`/sellers/${seller.id}`)}>
       <View className="flex-row items-center gap-3">
-        <Photo path={seller.logoPath} icon="storefront-outline" className="h-12 w-12 rounded-2xl" />
+        <SellerLogo seller={seller} size={48} />
         <View className="flex-1 gap-1">
           <Text bold numberOfLines={2}>
             {seller.name}

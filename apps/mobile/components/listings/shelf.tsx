@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { Rail } from '@/components/carousel/rail';
 import { SectionHeading } from '@/components/ui/section-heading';
 
 interface ShelfProps {
@@ -20,13 +21,9 @@ export function Shelf({ title, all, lead, children }: ShelfProps): ReactNode {
         <SectionHeading title={title} onSeeAll={() => router.push(all)} />
       </View>
       {lead}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-3 px-4 pb-2"
-      >
-        {children}
-      </ScrollView>
+      <View className="px-4">
+        <Rail>{children}</Rail>
+      </View>
     </View>
   );
 }
