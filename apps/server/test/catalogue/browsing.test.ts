@@ -80,15 +80,15 @@ describe('filters', () => {
   });
 
   it('draws round bands and bars from skewed prices', async () => {
-    const prices = [900, 1_200, 2_500, 3_100, 4_800, 7_500, 19_900, 850_000];
+    const prices = [900, 1_200, 2_500, 2_900, 4_800, 7_500, 19_900, 850_000];
     await market.stock(prices.map((priceMinor) => ({ priceMinor })));
 
     const price = (await market.list({ max: 1_000 })).facets?.price;
     expect(price).toMatchObject({ min: 900, max: 850_000 });
     expect(price?.bands).toEqual([
       { min: null, max: 1_500, count: 2 },
-      { min: 1_500, max: 5_000, count: 3 },
-      { min: 5_000, max: 10_000, count: 1 },
+      { min: 1_500, max: 3_000, count: 2 },
+      { min: 3_000, max: 10_000, count: 2 },
       { min: 10_000, max: null, count: 2 },
     ]);
     expect(price?.histogram.at(0)).toEqual({ min: 700, max: 1_000, count: 1 });

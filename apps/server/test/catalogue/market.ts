@@ -2,6 +2,7 @@ import type { NewProduct, Product, ProductPage } from '@city-market/core/api/cat
 import { transact } from '../../src/platform/database/transaction';
 import { foldListingChanges, rateProduct } from '../../src/modules/catalogue';
 import { makeProduct } from '../support/catalogue';
+import type { Client } from '../support/client';
 import { makeSeller, operator } from '../support/people';
 import type { TestServer } from '../support/server';
 
@@ -12,6 +13,7 @@ export const titlesOf = (products: Product[]) => products.map((product) => produ
 /** A guest's view of Jordan, and the stores in it. */
 export class Market {
   private stores: Store[] = [];
+  private staff?: Client;
 
   constructor(private readonly server: TestServer) {}
 
@@ -31,7 +33,8 @@ export class Market {
 
   async decide(store: Store, status: 'verified' | 'suspended', tier?: 'gold') {
     const input = { params: { id: store.seller.id }, body: { status, tier, reason: 'A test' } };
-    await (await operator(this.server)).call('POST /operator/sellers/:id/decision', input);
+    this.staff ??= await operator(this.server);
+    await this.staff.call('POST /operator/sellers/:id/decision', input);
   }
 
   /** Empties the market, so that a file's tests can share one database. */
