@@ -3,6 +3,7 @@ import { minorPerUnit, type CountryCode } from '@city-market/core/countries';
 import { weekdays } from '@city-market/core/slots';
 import { afterAll, expect } from 'vitest';
 import { auditLedgers } from '../../src/flows/audit-ledgers';
+import { makeProduct } from '../support/catalogue';
 import type { Client } from '../support/client';
 import { checkoutInput, deliver, placeOrder, productLine } from '../support/ordering';
 import { makeSeller, operator, signIn } from '../support/people';
@@ -25,14 +26,7 @@ class Shop {
   ) {}
 
   async product(priceMinor: number, stock = 10) {
-    const listing = {
-      title: 'Olive oil',
-      description: '',
-      category: 'groceries',
-      condition: 'new',
-    };
-    const body = { ...listing, photos: [], priceMinor, stock };
-    return productLine(await this.owner.call('POST /seller/products', { body }));
+    return productLine(await makeProduct(this.owner, { priceMinor, stock }));
   }
 
   /** A slot with one place, the day after tomorrow. */
