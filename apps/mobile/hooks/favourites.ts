@@ -37,13 +37,14 @@ export function useIsFavourite(productId: string): boolean {
 async function save(productId: string, favourite: boolean): Promise<void> {
   const route = favourite ? 'PUT /favourites/:productId' : 'DELETE /favourites/:productId';
   await request(route, { params: { productId } });
-  const wasLoading = queryClient.isFetching({ queryKey: idsKey }) > 0;
+  const known = queryClient.getQueryState(idsKey);
   queryClient.setQueryData<string[]>(idsKey, (ids = []) => {
     const others = ids.filter((id) => id !== productId);
     return favourite ? [...others, productId] : others;
   });
-  // A reply already on its way may have been read before this change.
-  if (wasLoading) void queryClient.invalidateQueries({ queryKey: idsKey });
+  // The other ids may be missing, or on their way in a reply that was read before this change.
+  if (!known?.data || known.fetchStatus !== 'idle')
+    void queryClient.invalidateQueries({ queryKey: idsKey });
   void queryClient.invalidateQueries({ queryKey: listKey });
 }
 

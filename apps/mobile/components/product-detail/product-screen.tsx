@@ -17,7 +17,9 @@ import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
 import { usePullToRefresh } from '@/components/ui/use-pull-to-refresh';
+import { useAddresses } from '@/hooks/addresses';
 import { previewOf, useProduct, useSimilarProducts } from '@/hooks/products';
+import { usePublicReviews } from '@/hooks/reviews';
 import { productDetailMessages } from '@/i18n/messages/product-detail';
 import { useMessages } from '@/i18n/use-messages';
 import { ApiFailure } from '@/services/api-failure';
@@ -92,6 +94,9 @@ export function ProductScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const detail = useProduct(id);
   const similar = useSimilarProducts(id);
+  // Asked now, or the sections that show them would have to wait for the product first.
+  usePublicReviews({ kind: 'product', id });
+  useAddresses();
   const [preview] = useState(() => previewOf(id));
   const withdrawn = detail.error instanceof ApiFailure && detail.error.status === 404;
   const product = detail.data ?? preview;

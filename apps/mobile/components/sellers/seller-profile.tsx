@@ -10,6 +10,7 @@ import { Divider } from '@/components/ui/divider';
 import { HeaderGradient } from '@/components/ui/header';
 import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
+import { SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { commonMessages } from '@/i18n/messages/common';
 import { sellerListMessages } from '@/i18n/messages/sellers';
@@ -42,40 +43,46 @@ function Actions({ seller }: { seller: Seller }): ReactNode {
   );
 }
 
+function ProfileCard({ seller }: { seller: Seller }): ReactNode {
+  return (
+    <Card className="-mt-14 gap-3">
+      <View className="-mt-14 items-center gap-1">
+        <View className="rounded-[28px] bg-card p-1">
+          <SellerLogo seller={seller} size={84} />
+        </View>
+        <Text heading variant="title" align="center">
+          {seller.name}
+        </Text>
+        <View className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-1">
+          <Standing seller={seller} />
+          <View className="flex-row items-center gap-0.5">
+            <Icon name="location-outline" size={14} tone="muted" />
+            <Text variant="caption" tone="muted">
+              {cityName(seller.city, useLanguage())}
+            </Text>
+          </View>
+        </View>
+      </View>
+      {seller.description ? <Description text={seller.description} /> : null}
+      {seller.kind === 'store' && (
+        <>
+          <Divider />
+          <DeliveryTerms seller={seller} />
+        </>
+      )}
+      <Actions seller={seller} />
+    </Card>
+  );
+}
+
 /** The top of a seller's page. It starts at the very top of a list, under the floating bar. */
-export function SellerProfile({ seller }: { seller: Seller }): ReactNode {
+export function SellerProfile({ seller }: { seller: Seller | undefined }): ReactNode {
   return (
     <View>
       <HeaderGradient className="-mx-4 -mt-2 rounded-b-[30px]">
         <View className="h-36" />
       </HeaderGradient>
-      <Card className="-mt-14 gap-3">
-        <View className="-mt-14 items-center gap-1">
-          <View className="rounded-[28px] bg-card p-1">
-            <SellerLogo seller={seller} size={84} />
-          </View>
-          <Text heading variant="title" align="center">
-            {seller.name}
-          </Text>
-          <View className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-1">
-            <Standing seller={seller} />
-            <View className="flex-row items-center gap-0.5">
-              <Icon name="location-outline" size={14} tone="muted" />
-              <Text variant="caption" tone="muted">
-                {cityName(seller.city, useLanguage())}
-              </Text>
-            </View>
-          </View>
-        </View>
-        {seller.description ? <Description text={seller.description} /> : null}
-        {seller.kind === 'store' && (
-          <>
-            <Divider />
-            <DeliveryTerms seller={seller} />
-          </>
-        )}
-        <Actions seller={seller} />
-      </Card>
+      {seller ? <ProfileCard seller={seller} /> : <SkeletonRows count={2} className="-mt-14" />}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { ServicesAndEvents } from '@/components/listings/shelves';
 import { CartButton } from '@/components/products/cart-button';
 import { FloatingBar, useScrolledPast } from '@/components/products/floating-bar';
 import { LayoutSwitch } from '@/components/products/product-list';
-import { QueryState } from '@/components/ui/query-state';
+import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { useSeller } from '@/hooks/sellers';
@@ -28,17 +28,17 @@ export function SellerScreen(): ReactNode {
   const browsing = useBrowsing({ sellerId: id });
   const [scrolled, onScroll] = useScrolledPast(bannerHeight);
   const seller = query.data;
-  if (!seller) {
+  if (!seller && query.error) {
     return (
       <Screen>
-        <QueryState query={query}>{() => null}</QueryState>
+        <ErrorState error={query.error} onRetry={query.refetch} />
       </Screen>
     );
   }
 
   const count = browsing.list.firstPage?.total;
   const asked = browsing.narrowed || browsing.applied.length > 0;
-  const sellsGoods = seller.kind === 'store' || asked || Boolean(count);
+  const sellsGoods = seller?.kind === 'store' || asked || Boolean(count);
   const top = (
     <View className="gap-3">
       <SellerProfile seller={seller} />
@@ -62,7 +62,7 @@ export function SellerScreen(): ReactNode {
   );
   return (
     <Screen header={null} scroll={false}>
-      <FloatingBar title={seller.name} solid={scrolled} variant="header">
+      <FloatingBar title={seller?.name ?? ''} solid={scrolled} variant="header">
         <CartButton />
       </FloatingBar>
       <Results
