@@ -67,16 +67,19 @@ export function EventCard({ event, className }: EventCardProps): ReactNode {
         )}
       </View>
       <View className="gap-1 p-3">
-        <Text variant="caption" tone="brand" bold>
-          {`${format.day(event.startsAt)} · ${format.time(event.startsAt)}`}
-        </Text>
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="caption" tone="brand" bold>
+            {format.day(event.startsAt)}
+          </Text>
+          <Text variant="caption" tone="brand">
+            {format.time(event.startsAt)}
+          </Text>
+        </View>
         <Text bold numberOfLines={2}>
           {event.title}
         </Text>
         <Fact icon="location-outline">{event.venue}</Fact>
-        <View className="flex-row">
-          <LowestPrice event={event} />
-        </View>
+        <LowestPrice event={event} />
       </View>
     </Card>
   );
