@@ -15,6 +15,7 @@ test.each([
   ['\u200fعسل\u200e', 'عسل'],
   ['Crème Brûlée', 'creme brulee'],
   ['L’Oréal', 'loreal'],
+  ['٢٫٥ ملغ', '2.5ملغ'],
   ['128GB', '128 gb'],
   ['Galaxy™ A-15', 'galaxy a15'],
 ])('%s is compared as %s is', (one, other) => {
@@ -25,9 +26,9 @@ test('a short word keeps what looks like an article', () => {
   expect(searchKey('ألم')).toBe(' الم ');
 });
 
-test('any text gives words of letters and digits alone', () => {
+test('any text gives words of letters, digits and points alone', () => {
   const onlyWords = fc.property(fc.string({ unit: 'binary' }), (text) => {
-    for (const word of searchWords(text)) expect(word).toMatch(/^[\p{L}\p{N}]{1,40}$/u);
+    for (const word of searchWords(text)) expect(word).toMatch(/^[\p{L}\p{N}.]{1,40}$/u);
   });
   fc.assert(onlyWords, { seed: 3 });
 });

@@ -1,4 +1,4 @@
-/** Letters that people type for one another, and that Unicode decomposition leaves apart. */
+/** Characters that people type for one another, and that Unicode decomposition leaves apart. */
 const sameLetter: Readonly<Record<string, string>> = {
   ٱ: 'ا',
   ى: 'ي',
@@ -13,6 +13,7 @@ const sameLetter: Readonly<Record<string, string>> = {
   œ: 'oe',
   æ: 'ae',
   ß: 'ss',
+  '٫': '.',
 };
 const variantLetters = new RegExp(`[${Object.keys(sameLetter).join('')}]`, 'g');
 
@@ -36,12 +37,12 @@ function shortened(word: string): string {
   return word.length > longestWord ? [...word].slice(0, longestWord).join('') : word;
 }
 
-/** The folded words of a text. Anything but a letter, a digit or an apostrophe separates them. */
+/** The folded words of a text. Punctuation parts them, but for apostrophes and decimal points. */
 export function searchWords(text: string): string[] {
   const words =
     foldText(text)
       .replace(/['’]/g, '')
-      .match(/[\p{L}\p{N}]+/gu) ?? [];
+      .match(/(?:[\p{L}\p{N}]|(?<=\d)\.(?=\d))+/gu) ?? [];
   return words.map(shortened);
 }
 
@@ -54,7 +55,7 @@ export function withoutArticle(word: string): string {
 
 /** Runs of letters and runs of digits: `128gb` is `128` and `gb`. */
 export function runsOf(folded: string): string[] {
-  return folded.match(/\p{L}+|\p{N}+/gu) ?? [];
+  return folded.match(/\p{L}+|\p{N}+(?:\.\d+)?/gu) ?? [];
 }
 
 /** A name or title as it is compared: its folded runs without articles, each between spaces. */

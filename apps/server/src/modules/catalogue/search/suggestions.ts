@@ -20,7 +20,7 @@ const titlesRanked = 200;
 const byTitle = statement<SearchValues, CardRow>(
   filterTypes,
   `WITH matched AS MATERIALIZED (
-     SELECT product_id, title_key FROM listings
+     SELECT product_id, title_key, rating_rank FROM listings
      WHERE words @@ $words AND coalesce(in_stock AND title_key LIKE ALL ($wordStarts), false)
    )
    SELECT ${cardOf('best.product_id')} AS card FROM (

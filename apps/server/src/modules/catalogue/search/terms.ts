@@ -37,7 +37,7 @@ export function termsOf(typed: string): Term[] {
   return searchWords(typed).map(termOf);
 }
 
-/** A `tsquery` for all the terms. Words hold only letters and digits, so quoting them is safe. */
+/** A `tsquery` for all the terms. No word holds a quote or a backslash, so quoting is safe. */
 export function wordQuery(country: CountryCode, terms: Term[]): string {
   const anyForm = ({ whole, starts }: Term): string =>
     [
@@ -73,12 +73,16 @@ export function searchValues(country: CountryCode, terms: Term[]): SearchValues 
   };
 }
 
-/** How well a title fits the search: by kind of match, and then the shorter the closer. */
-export const relevance = `(1000 * CASE
-  WHEN title_key = $titleKey THEN 5
-  WHEN starts_with(title_key, $titleKey) THEN 4
-  WHEN title_key LIKE ALL ($wholeWords) THEN 3
-  WHEN title_key LIKE ALL ($wordStarts) THEN 2
-  WHEN title_key LIKE ANY ($wordStarts) THEN 1
-  ELSE 0
-END - least(octet_length(title_key), 999))`;
+const titleMatch = (grade: number): string =>
+  `${grade}000 + 999 - least(octet_length(title_key), 999)`;
+
+/** By the kind of title match, the shorter title being the closer. With no match, by rating. */
+export const relevance = `CASE
+  WHEN title_key = $titleKey THEN ${titleMatch(6)}
+  WHEN starts_with(title_key, $titleKey) THEN ${titleMatch(5)}
+  WHEN title_key LIKE ALL ($wholeWords) THEN ${titleMatch(4)}
+  WHEN starts_with(title_key, rtrim($titleKey)) THEN ${titleMatch(3)}
+  WHEN title_key LIKE ALL ($wordStarts) THEN ${titleMatch(2)}
+  WHEN title_key LIKE ANY ($wholeWords) THEN ${titleMatch(1)}
+  ELSE rating_rank / 1000000
+END`;
