@@ -16,7 +16,7 @@ const icons: Record<Exclude<MapMarker['kind'], 'place'>, IconName> = {
 export function MarkerPin({ marker: { kind, label } }: { marker: MapMarker }): ReactElement {
   if (kind === 'place') {
     return (
-      <Text variant="caption" tone="muted" bold>
+      <Text variant="caption" tone="muted" bold className="pt-8">
         {label}
       </Text>
     );

@@ -2,6 +2,7 @@ import type { OrderDetail } from '@city-market/core/api/order-shapes';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AddressText } from '@/components/addresses/address-text';
+import { PaymentSummary } from '@/components/payment/payment-summary';
 import { OrderReceipt } from '@/components/points/order-receipt';
 import { OrderRefunds } from '@/components/refunds/order-refunds';
 import { ItemReview } from '@/components/reviews/item-review';
@@ -51,6 +52,7 @@ export function OrderDetails({ order }: { order: OrderDetail }): ReactElement {
           <Text ownDirection>{note}</Text>
         </CardSection>
       ) : null}
+      <PaymentSummary order={order} />
       <OrderReceipt order={order} />
       {forShopper && <OrderRefunds order={order} />}
       <OrderActions order={order} role={order.role} />

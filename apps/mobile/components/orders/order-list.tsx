@@ -68,7 +68,7 @@ export function OrderList(): ReactElement {
       <PagedList
         key={tab}
         query={orders}
-        renderItem={(order) => <ShopperOrder order={order} />}
+        renderItem={(order) => <ShopperOrder key={order.id} order={order} />}
         empty={
           <EmptyState
             icon={emptyIcons[tab]}

@@ -6,7 +6,7 @@ import { cx } from '@/components/ui/cx';
 
 /** How far along an order is, at a glance. The status beside it says the same in words. */
 export function OrderProgress({ order }: { order: Order }): ReactElement | null {
-  if (!activeStatuses.includes(order.status)) return null;
+  if (!order.placedAt || !activeStatuses.includes(order.status)) return null;
   const path = orderPaths[order.kind].filter((status) => status !== 'completed');
   const reached = path.findIndex((status) => status === order.status);
   return (

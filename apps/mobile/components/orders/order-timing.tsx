@@ -17,7 +17,7 @@ export function OrderTiming({ order }: { order: Order }): ReactElement | null {
   if (order.startsAt) {
     return <IconLine icon="calendar-outline" text={format.dateTime(order.startsAt, timeZone)} />;
   }
-  if (!order.eta || !activeStatuses.includes(order.status)) return null;
+  if (!order.eta || !order.placedAt || !activeStatuses.includes(order.status)) return null;
   if (Date.parse(order.eta) < now) return <IconLine icon="time-outline" text={t('runningLate')} />;
   const today = format.date(order.eta, timeZone) === format.date(now, timeZone);
   const time = format[today ? 'time' : 'dateTime'](order.eta, timeZone);

@@ -1,5 +1,5 @@
 import type { Order } from '@city-market/core/api/order-shapes';
-import { isCalledOff } from '@city-market/core/orders';
+import { awaitsTransfer, isCalledOff } from '@city-market/core/orders';
 import { Redirect } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { NotificationInvite } from '@/components/notifications/notification-invite';
@@ -22,6 +22,8 @@ export function PlacedOrders({ orders }: { orders: Order[] }): ReactElement {
   const [first] = orders;
   if (!first) return <Redirect href="/wallet" />;
   if (first.status === 'pending_payment') return <Redirect href={paymentLink(first.checkoutId)} />;
+  const transferDue = awaitsTransfer(first) && first.transferSentAt === null;
+  const next = transferDue ? t('placedTransfer') : situationOf(first, t);
   const standing = !orders.every((order) => isCalledOff(order.status));
   return (
     <>
@@ -30,11 +32,12 @@ export function PlacedOrders({ orders }: { orders: Order[] }): ReactElement {
           icon="checkmark"
           tint="brand"
           title={t(`placed_${first.kind}`)}
-          hint={orders.length > 1 ? t('placedSeveral') : situationOf(first, t)}
+          hint={orders.length > 1 ? t('placedSeveral') : next}
         />
       )}
       {orders.map((order) => (
         <Fragment key={order.id}>
+          <TransferDetails order={order} />
           <OrderCard order={order}>
             {order.toCollectMinor > 0 && (
               <IconLine
@@ -44,7 +47,6 @@ export function PlacedOrders({ orders }: { orders: Order[] }): ReactElement {
             )}
             <TicketLink order={order} />
           </OrderCard>
-          <TransferDetails order={order} />
         </Fragment>
       ))}
       {standing && <PointsArrival orders={orders} />}

@@ -8,7 +8,7 @@ import { checkoutMessages } from '@/i18n/messages/checkout';
 import { paymentMessages } from '@/i18n/messages/payment';
 import { useFormat } from '@/i18n/use-format';
 import { useMessages } from '@/i18n/use-messages';
-import { useLanguage } from '@/stores/preferences';
+import { useMethodName } from './use-method-name';
 
 interface MethodListProps {
   options: readonly MethodOption[];
@@ -32,17 +32,11 @@ export function MethodList(props: MethodListProps): ReactElement {
   const t = useMessages(paymentMessages);
   const groupLabel = useMessages(checkoutMessages)('payment');
   const format = useFormat();
-  const language = useLanguage();
-  const { transferScheme, cashLimitMinor, card, currency } = countries[country];
+  const methodName = useMethodName(country, kind);
+  const { cashLimitMinor, card, currency } = countries[country];
   const amount = (minor: number): { amount: string } => ({ amount: format.money(minor, currency) });
   const balance = walletBalanceMinor === undefined ? undefined : amount(walletBalanceMinor);
 
-  const labels = {
-    cash: t(kind === 'booking' ? 'method_cashAtService' : 'method_cash'),
-    card: t('method_card'),
-    instant_transfer: t('method_instant_transfer', { scheme: transferScheme[language] }),
-    wallet: t('method_wallet'),
-  };
   const hints = {
     cash: undefined,
     card: t('hint_card'),
@@ -62,7 +56,7 @@ export function MethodList(props: MethodListProps): ReactElement {
         <RadioRow
           key={method}
           icon={icons[method]}
-          label={labels[method]}
+          label={methodName(method)}
           hint={hints[obstacle ?? method]}
           checked={method === value}
           disabled={obstacle !== null}

@@ -43,7 +43,7 @@ export function RangePicker({ range, onChange }: RangePickerProps): ReactElement
         ))}
       </ChipRow>
       <View className="flex-row flex-wrap gap-3">
-        <View className="min-w-36 flex-1">
+        <View className="min-w-44 flex-1">
           <MomentField
             mode="date"
             label={t('from')}
@@ -51,7 +51,7 @@ export function RangePicker({ range, onChange }: RangePickerProps): ReactElement
             onChange={(day) => day && setFrom(day)}
           />
         </View>
-        <View className="min-w-36 flex-1">
+        <View className="min-w-44 flex-1">
           <MomentField
             mode="date"
             label={t('to')}

@@ -15,7 +15,7 @@ export const cartMessages = defineMessages({
   delivery: { en: 'Delivery', ar: 'التوصيل' },
   free: { en: 'Free', ar: 'مجاني' },
   total: { en: 'Total', ar: 'الإجمالي' },
-  deliveryTime: { en: 'Usually delivers in {duration}', ar: 'يوصّل عادةً خلال {duration}' },
+  deliveryTime: { en: 'Usually delivers in {duration}', ar: 'مدة التوصيل المعتادة: {duration}' },
   toFreeDelivery: {
     en: 'Add {amount} more for free delivery',
     ar: 'أضف {amount} ليصبح التوصيل مجانيًا',
@@ -28,8 +28,8 @@ export const cartMessages = defineMessages({
   short: { en: 'Only {stock} left', ar: 'المتبقي {stock} فقط' },
   takeWhatIsLeft: { en: 'Change to {stock}', ar: 'اجعل الكمية {stock}' },
   priceChanged: {
-    en: 'The price changed from {was} to {now}',
-    ar: 'تغيّر السعر من {was} إلى {now}',
+    en: 'The unit price changed from {was} to {now}',
+    ar: 'تغيّر سعر القطعة من {was} إلى {now}',
   },
   removeSeller: { en: 'Remove these items', ar: 'إزالة هذه المنتجات' },
   outsideArea: {

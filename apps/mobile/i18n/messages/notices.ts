@@ -5,6 +5,12 @@ export const noticeMessages = defineMessages({
   open: { en: 'Open', ar: 'عرض' },
   order: { en: 'Order {reference}', ar: 'الطلب {reference}' },
   newOrder: { en: 'A new order is waiting for you', ar: 'لديك طلب جديد بانتظارك' },
+  'step_mark-paid': { en: 'Your transfer has arrived', ar: 'وصل تحويلك إلى البائع' },
+  'step_transfer-sent': {
+    en: 'The shopper says the transfer is sent',
+    ar: 'أفاد المشتري بأنه أرسل التحويل',
+  },
+  step_move: { en: 'The event has a new time', ar: 'تغيّر موعد الفعالية' },
   points: { en: 'Points', ar: 'النقاط' },
   pointsAdded: {
     en: {

@@ -90,7 +90,7 @@ export const orderMessages = defineMessages({
   runningLate: { en: 'Taking longer than usual', ar: 'يستغرق وقتًا أطول من المعتاد' },
 
   courier: { en: 'Courier', ar: 'المندوب' },
-  arrivesIn: { en: 'Arrives in {duration}', ar: 'يصل خلال {duration}' },
+  arrivesIn: { en: 'Arrives in {duration}', ar: 'الوقت المتبقي: {duration}' },
   kmAway: { en: '{km} km away', ar: 'على بُعد {km} كم' },
   locationUpdating: { en: 'Location updating…', ar: 'جارٍ تحديث الموقع…' },
   roughEta: {
@@ -144,6 +144,10 @@ export const orderMessages = defineMessages({
   placedSeveral: {
     en: 'Each seller delivers separately, so you have an order with each.',
     ar: 'يوصّل كل بائع طلبه على حدة، لذا لديك طلب مع كل منهم.',
+  },
+  placedTransfer: {
+    en: 'One step is left: send the transfer.',
+    ar: 'بقيت خطوة واحدة: أرسل التحويل.',
   },
   cashDue: { en: 'Have {amount} ready in cash', ar: 'جهّز {amount} نقدًا' },
   keepShopping: { en: 'Keep shopping', ar: 'متابعة التسوق' },

@@ -6,6 +6,12 @@ export const paymentMessages = defineMessages({
   method_card: { en: 'Card', ar: 'بطاقة بنكية' },
   method_instant_transfer: { en: '{scheme} transfer', ar: 'تحويل عبر {scheme}' },
   method_wallet: { en: 'Wallet', ar: 'المحفظة' },
+  state_unpaid: { en: 'Not paid', ar: 'غير مدفوع' },
+  state_authorised: { en: 'Authorised', ar: 'المبلغ محجوز' },
+  state_paid: { en: 'Paid', ar: 'مدفوع' },
+  state_failed: { en: 'Declined', ar: 'رُفض الدفع' },
+  state_refunded: { en: 'Refunded', ar: 'مسترد' },
+  state_partially_refunded: { en: 'Partly refunded', ar: 'مسترد جزئيًا' },
   hint_card: { en: 'On the provider’s secure page', ar: 'عبر صفحة الدفع الآمنة' },
   hint_instant_transfer: {
     en: 'From your bank’s app, to the seller',

@@ -17,20 +17,32 @@ function oneOf<Value extends string>(values: readonly Value[], value: string): V
   return values.find((known) => known === value);
 }
 
-function orderNotice(message: LiveMessage & { type: 'order' }, language: Language): Notice | null {
+type OrderNews = LiveMessage & { type: 'order' };
+
+/** Steps that leave the status as it was, so that naming the status would say nothing. */
+const namedSteps = ['mark-paid', 'transfer-sent', 'move'] as const;
+
+function orderWording(message: OrderNews, language: Language): string | null {
+  const t = translator(noticeMessages, language);
   const kind = oneOf(orderKinds, message.kind);
   const status = oneOf(orderStatuses, message.status);
-  if (message.ownAction || !kind || !status) return null;
-  const t = translator(noticeMessages, language);
-  const forSeller = message.audience === 'seller';
+  const step = oneOf(namedSteps, message.step);
+  if (step) return t(`step_${step}`);
+  // A refund is announced by a message of its own.
+  if (!kind || !status || message.step === 'refund') return null;
+  if (message.audience === 'seller' && status === 'placed') return t('newOrder');
+  return translator(statusMessages, language)(statusKey({ kind, status }));
+}
+
+function orderNotice(message: OrderNews, language: Language): Notice | null {
+  const { orderId, reference, audience, ownAction } = message;
+  const body = ownAction ? null : orderWording(message, language);
+  if (body === null) return null;
   return {
-    subject: message.orderId,
-    title: t('order', { reference: message.reference }),
-    body:
-      forSeller && status === 'placed'
-        ? t('newOrder')
-        : translator(statusMessages, language)(statusKey({ kind, status })),
-    href: forSeller ? `/seller/orders/${message.orderId}` : `/order/${message.orderId}`,
+    subject: orderId,
+    title: translator(noticeMessages, language)('order', { reference }),
+    body,
+    href: audience === 'seller' ? `/seller/orders/${orderId}` : `/order/${orderId}`,
   };
 }
 
