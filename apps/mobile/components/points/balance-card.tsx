@@ -27,7 +27,7 @@ function Medallion(): ReactNode {
 
 function Figure({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <View accessible className="grow px-2">
+    <View accessible className="shrink grow px-1.5">
       <Text variant="subheading" align="center">
         {value}
       </Text>
@@ -66,7 +66,7 @@ export function BalanceCard({ points, lifetime }: BalanceCardProps): ReactNode {
           <Text variant="label">{balance > 0 ? t('worth', { value }) : t('firstPoints')}</Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-y-2 px-1 py-3.5">
+      <View className="flex-row px-1 py-3.5">
         <Figure label={t('lifetimeEarned')} value={format.number(lifetime.earned)} />
         <Figure label={t('lifetimeSpent')} value={format.number(lifetime.spent)} />
         <Figure label={t('lifetimeSaved')} value={format.money(lifetime.savedMinor, country)} />

@@ -1,10 +1,8 @@
-import { minorPerUnit } from '@city-market/core/countries';
 import type { ReactNode } from 'react';
 import { pointsHintMessages } from '@/i18n/messages/points-hints';
-import { useFormat } from '@/i18n/use-format';
 import { useMessages } from '@/i18n/use-messages';
-import { useCountry } from '@/stores/preferences';
 import { PointsNote } from './points-note';
+import { useUnitText } from './use-unit-text';
 
 interface EarnHintProps {
   points: number;
@@ -14,7 +12,7 @@ interface EarnHintProps {
 
 export function EarnHint({ points, estimate }: EarnHintProps): ReactNode {
   const t = useMessages(pointsHintMessages);
-  const unit = useFormat().money(minorPerUnit(useCountry()));
+  const unit = useUnitText();
   if (points === 0) return <PointsNote title={t('earnsNothing', { unit })} />;
   return <PointsNote title={t(estimate ? 'earnsAbout' : 'earns', { count: points })} />;
 }

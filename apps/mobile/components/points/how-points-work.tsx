@@ -1,4 +1,3 @@
-import { minorPerUnit } from '@city-market/core/countries';
 import { orderRules } from '@city-market/core/orders';
 import { pointsRules } from '@city-market/core/points';
 import { useState, type ReactNode } from 'react';
@@ -9,10 +8,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { pointsMessages } from '@/i18n/messages/points';
-import { useFormat } from '@/i18n/use-format';
 import { useMessages } from '@/i18n/use-messages';
-import { useCountry } from '@/stores/preferences';
 import { usePointsText } from './use-points-text';
+import { useUnitText } from './use-unit-text';
 
 function Rule({ icon, title, text }: { icon: IconName; title: string; text: string }): ReactNode {
   return (
@@ -32,7 +30,7 @@ function Rule({ icon, title, text }: { icon: IconName; title: string; text: stri
 export function HowPointsWork(): ReactNode {
   const t = useMessages(pointsMessages);
   const pointsText = usePointsText();
-  const unit = useFormat().money(minorPerUnit(useCountry()));
+  const unit = useUnitText();
   const [open, setOpen] = useState(false);
   const worth = { points: pointsText(pointsRules.perUnitOfValue), unit };
   return (

@@ -53,12 +53,18 @@ export function MonthsChart({ months }: { months: PointsMonth[] }): ReactNode {
             label={t('monthFigures', { ...month, month: nameOf(month) })}
             onPress={() => choose(month.month)}
             className={cx(
-              'flex-1 items-center gap-1 rounded-xl py-2',
+              'flex-1 items-center gap-1 rounded-xl px-1 py-2',
               month === chosen && 'bg-raised',
             )}
           >
             <Bars month={month} highest={highest} />
-            <Text variant="micro" bold={month === chosen} tone="muted" align="center">
+            <Text
+              variant="micro"
+              bold={month === chosen}
+              tone="muted"
+              align="center"
+              className="max-w-12"
+            >
               {nameOf(month)}
             </Text>
           </Tappable>

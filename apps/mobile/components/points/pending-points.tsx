@@ -62,7 +62,8 @@ export function PendingPoints({ total, orders }: PendingPointsProps): ReactNode 
   const t = useMessages(pointsMessages);
   const format = useFormat();
   const [expanded, setExpanded] = useState(false);
-  const shown = expanded ? orders : orders.slice(0, shownAtFirst);
+  const shown =
+    expanded || orders.length <= shownAtFirst + 1 ? orders : orders.slice(0, shownAtFirst);
   return (
     <CardSection
       icon="hourglass-outline"

@@ -1,6 +1,5 @@
 import type { PointsEntry } from '@city-market/core/api/points';
 import type { Href } from 'expo-router';
-import { ltr } from '@/i18n/bidi';
 import { pointsMessages } from '@/i18n/messages/points';
 import { useFormat } from '@/i18n/use-format';
 import { useMessages } from '@/i18n/use-messages';
@@ -42,7 +41,7 @@ export function useLedgerLine(own: boolean): (entry: PointsEntry) => LedgerLine 
       ...looks[cause],
       href,
       title: t(`why_${cause}`),
-      subject: entry.itemTitle ?? `${entry.sellerName} · ${ltr(entry.orderReference)}`,
+      subject: entry.itemTitle ?? entry.sellerName,
       amount: format.signed(delta),
       gain: delta > 0,
       after:

@@ -27,7 +27,7 @@ export function WalletStatement(): ReactNode {
       ...looks[entry.reason],
       gain,
       title: t(`reason_${entry.reason}`),
-      subject: entry.orderReference && `${entry.sellerName} · ${ltr(entry.orderReference)}`,
+      subject: entry.sellerName,
       amount: ltr(`${gain ? '+' : ''}${formatAmount(entry.deltaMinor, country)}`),
       after: t('balanceAfter', { balance: formatAmount(entry.balanceAfterMinor, country) }),
       href: entry.orderId ? `/order/${entry.orderId}` : null,

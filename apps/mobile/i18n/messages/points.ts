@@ -22,7 +22,7 @@ export const pointsMessages = defineMessages({
 
   onTheWay: { en: 'On the way', ar: 'في طريقها إليك' },
   showAll: { en: 'Show all {orders}', ar: 'عرض الكل ({orders})' },
-  expected: { en: 'Expected around {date}', ar: 'متوقعة يوم {date} تقريبًا' },
+  expected: { en: 'Expected around {date}', ar: 'متوقعة يوم {date}' },
 
   byMonth: { en: 'Month by month', ar: 'شهرًا بشهر' },
   monthFigures: {
