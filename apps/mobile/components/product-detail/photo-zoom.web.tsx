@@ -16,7 +16,9 @@ export function PhotoZoom({ photos, firstIndex, onClose }: PhotoZoomProps): Reac
   const [index, setIndex] = useState(firstIndex);
   const [enlarged, setEnlarged] = useState(false);
   const image = useRef<HTMLImageElement>(null);
-  useEffect(() => image.current?.scrollIntoView({ block: 'center', inline: 'center' }), [enlarged]);
+  useEffect(() => {
+    image.current?.scrollIntoView({ block: 'center', inline: 'center' });
+  }, [enlarged]);
 
   const label = t('photo', { number: index + 1, total: photos.length });
   const size = enlarged ? '250%' : '100%';
