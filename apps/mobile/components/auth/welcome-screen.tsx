@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CountryChoice } from '@/components/locale/country-choice';
 import { languageOptions } from '@/components/locale/options';
 import { Button } from '@/components/ui/button';
@@ -27,10 +27,12 @@ const promises = [
 function Hero(): ReactNode {
   const t = useMessages(authMessages);
   const common = useMessages(commonMessages);
+  // On a short phone the choices below matter more than the promises.
+  const roomy = useWindowDimensions().height >= 760;
   return (
     <HeaderGradient className="grow rounded-b-[36px]">
       <View className="grow items-center justify-center gap-1 px-6 py-6">
-        <Logo size={132} />
+        <Logo size={roomy ? 132 : 96} />
         <Text heading variant="display" tone="white" align="center">
           {common('appName')}
         </Text>
@@ -38,19 +40,21 @@ function Hero(): ReactNode {
           {t('tagline')}
         </Text>
       </View>
-      <View className="flex-row gap-2 px-4 pb-6">
-        {promises.map(({ icon, text }) => (
-          <View
-            key={text}
-            className="flex-1 items-center gap-1.5 rounded-2xl bg-black/15 px-2 py-3"
-          >
-            <Icon name={icon} size={24} tone="white" />
-            <Text variant="caption" bold tone="white" align="center">
-              {t(text)}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {roomy && (
+        <View className="flex-row gap-2 px-4 pb-6">
+          {promises.map(({ icon, text }) => (
+            <View
+              key={text}
+              className="flex-1 items-center gap-1.5 rounded-2xl bg-black/15 px-2 py-3"
+            >
+              <Icon name={icon} size={24} tone="white" />
+              <Text variant="caption" bold tone="white" align="center">
+                {t(text)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
     </HeaderGradient>
   );
 }

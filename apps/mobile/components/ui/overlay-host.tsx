@@ -9,7 +9,7 @@ const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
  * Shows toasts and questions. The app and each sheet have one, and the newest does the work,
  * because nothing outside an open modal can appear above it.
  */
-export function OverlayHost(): ReactNode {
+export function OverlayHost({ inSheet = false }: { inSheet?: boolean }): ReactNode {
   const id = useId();
   const onTop = useHosts(({ ids }) => ids.at(-1) === id);
   useEffect(() => {
@@ -19,7 +19,7 @@ export function OverlayHost(): ReactNode {
   if (!onTop) return null;
   return (
     <>
-      <ToastStack />
+      <ToastStack overSheet={inSheet} />
       <ConfirmDialog />
     </>
   );

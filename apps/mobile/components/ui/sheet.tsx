@@ -66,7 +66,7 @@ export function Sheet({
           </BottomEdgeContext>
         </View>
       </Appear>
-      <OverlayHost />
+      <OverlayHost inSheet />
     </Scrim>
   );
 }

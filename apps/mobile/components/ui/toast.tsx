@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { describeFailure } from '@/services/api-failure';
 import { shadows } from '@/theme/layout';
@@ -77,12 +78,14 @@ function ToastCard({ item }: { item: Toast }): ReactNode {
   );
 }
 
-export function ToastStack(): ReactNode {
+/** Over a sheet, toasts go to the top of the window, where they cover none of its choices. */
+export function ToastStack({ overSheet }: { overSheet: boolean }): ReactNode {
   const shown = useToasts((toasts) => toasts.shown);
   const bottom = useTabBarLift() + tabBarHeight + 12;
+  const top = useSafeAreaInsets().top + 12;
   if (shown.length === 0) return null;
   return (
-    <View className="absolute inset-x-4 gap-2" style={{ bottom }}>
+    <View className="absolute inset-x-4 gap-2" style={overSheet ? { top } : { bottom }}>
       {shown.map((item) => (
         <ToastCard key={item.text} item={item} />
       ))}

@@ -30,7 +30,7 @@ export const accountMessages = defineMessages({
 
   settings: { en: 'Settings', ar: 'الإعدادات' },
   appearance: { en: 'Appearance', ar: 'المظهر' },
-  appearance_system: { en: 'Match the device', ar: 'حسب الجهاز' },
+  appearance_system: { en: 'Auto', ar: 'تلقائي' },
   appearance_light: { en: 'Light', ar: 'فاتح' },
   appearance_dark: { en: 'Dark', ar: 'داكن' },
   switchDemo: { en: 'Switch demo account', ar: 'تبديل الحساب التجريبي' },

@@ -1,10 +1,10 @@
 import type { User } from '@city-market/core/api/accounts';
 import type { Language } from '@city-market/core/language';
 import { act } from '@testing-library/react-native';
+import { Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import path from 'node:path';
 import type { ReactElement } from 'react';
-import { Stack } from 'expo-router';
 import { AppRoot } from '@/components/shell/app-root';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
