@@ -7,7 +7,7 @@ import {
 } from './orders';
 
 /** What happens to an order by itself if nobody acts first. */
-export type OrderTimer =
+type OrderTimer =
   { step: 'cancel'; at: Date; cause: CancelCause } | { step: 'deliver' | 'complete'; at: Date };
 
 export function minutesAfter(moment: Moment, minutes: number): Date {

@@ -18,7 +18,7 @@ export interface MethodOption {
   obstacle: MethodObstacle | null;
 }
 
-export type PaymentTerms = Omit<Basket, 'groups' | 'pointsBalance'> & {
+type PaymentTerms = Omit<Basket, 'groups' | 'pointsBalance'> & {
   groups: readonly Pick<BasketGroup, 'acceptsTransfer'>[];
 };
 

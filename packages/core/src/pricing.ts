@@ -27,7 +27,7 @@ export interface Basket {
   cardOffered: boolean;
 }
 
-export interface PaymentChoice {
+interface PaymentChoice {
   /** Null before one is chosen. */
   paymentMethod: PaymentMethod | null;
   points: number;

@@ -29,7 +29,7 @@ import { followPayment } from '../orders/receive-payment';
 import { draftOrders } from './draft';
 import { makeOffer } from './quote';
 
-export interface CheckedOut {
+interface CheckedOut {
   checkoutId: string;
   orders: OrderReply[];
 }

@@ -11,7 +11,7 @@ import { releaseHoldings } from '../checkout/selection';
 import { holderOf } from './holder';
 import { payBackTheRest, refundableMinor } from './pay-back';
 
-export interface Cancellation {
+interface Cancellation {
   cause: CancelCause;
   reason?: string | null;
   /** The server's own `cancel`, unless a person did it. */

@@ -36,7 +36,7 @@ export function sellerAlertOf({ id, kind, placedAt }: OrderRow): Deadline[] {
   return [{ kind: sellerAlertKind, subjectId: id, dueAt }];
 }
 
-export type OrderNews = Step | 'check-out' | 'card-failed' | 'refund' | 'move';
+type OrderNews = Step | 'check-out' | 'card-failed' | 'refund' | 'move';
 
 /** A seller hears of an order only once it has been placed. */
 export function announceOrder(work: Work, order: OrderRow, step: OrderNews, by: Actor): void {

@@ -5,7 +5,7 @@ import { bodyOf, callProvider, signedWith } from './wire';
 
 const liveUrl = 'https://pay.chargily.net/api/v2';
 
-export interface ChargilySettings {
+interface ChargilySettings {
   secretKey: string;
   /** Test keys need `https://pay.chargily.net/test/api/v2`. */
   baseUrl?: string;

@@ -8,7 +8,7 @@ const regions = {
   EG: 'https://secure-egypt.paytabs.com',
 };
 
-export interface PayTabsSettings {
+interface PayTabsSettings {
   country: keyof typeof regions;
   profileId: number | string;
   serverKey: string;

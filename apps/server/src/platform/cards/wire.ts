@@ -3,7 +3,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 /** Short enough that two calls in a row fit inside the app's 15 seconds. */
 const defaultTimeoutMs = 7_000;
 
-export interface Endpoint {
+interface Endpoint {
   baseUrl: string;
   authorization: string;
   timeoutMs?: number;
