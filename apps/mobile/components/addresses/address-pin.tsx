@@ -39,6 +39,7 @@ export function AddressPin({ near, country }: { near: Point; country: CountryCod
         suggestedLine.current = line;
         void setValues((typed) => ({
           ...typed,
+          pin,
           city: canonicalCity(city),
           line: replaceable.includes(typed.line) ? line : typed.line,
         }));
