@@ -2,16 +2,14 @@ import type { CityEvent } from '@city-market/core/api/events';
 import type { CountryCode } from '@city-market/core/countries';
 import { eventRunsMs } from '@city-market/core/tickets';
 import { minuteMs } from '@city-market/core/zoned-time';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { WhenLoaded } from '@/components/business/when-loaded';
 import { EndingButton } from '@/components/listings/ending-button';
+import { ListingForm } from '@/components/listings/listing-form';
 import { onlyChanged } from '@/components/ui/form/changes';
-import { Form, FormError, SubmitButton } from '@/components/ui/form/form';
 import { useRules } from '@/components/ui/form/rules';
-import { useForm } from '@/components/ui/form/use-form';
 import { goBack } from '@/components/ui/go-back';
 import { Screen } from '@/components/ui/screen';
-import { toast } from '@/components/ui/toast';
 import { useBusiness } from '@/hooks/business';
 import {
   cancelEvent,
@@ -21,11 +19,10 @@ import {
   useOwnEvent,
 } from '@/hooks/seller-events';
 import { useServerNow } from '@/hooks/server-now';
-import { commonMessages } from '@/i18n/messages/common';
 import { sellerEventMessages } from '@/i18n/messages/seller-events';
 import { useMessages } from '@/i18n/use-messages';
 import { EventFields } from './event-fields';
-import { blankEvent, eventBody, eventSchema, eventValues } from './event-values';
+import { blankEvent, eventBody, eventSchema, eventValues, type EventValues } from './event-values';
 import { OwnEventCard } from './own-event-card';
 
 const list = '/seller/events';
@@ -59,35 +56,24 @@ function EndEvent({ event }: { event: CityEvent }): ReactNode {
 
 function EventForm({ country, event }: { country: CountryCode; event?: CityEvent }): ReactNode {
   const t = useMessages(sellerEventMessages);
-  const common = useMessages(commonMessages);
-  const [initialValues] = useState(event ? eventValues(event) : blankEvent);
-  const form = useForm({
-    initialValues,
-    schema: eventSchema(useRules(), country),
-    onSubmit: (values) => {
-      const body = eventBody(values, country);
-      if (!event) return createEvent(body);
-      return updateEvent(event.id, onlyChanged(body, body, eventBody(initialValues, country)));
-    },
-    onDone: () => {
-      toast.success(common('saved'));
-      goBack(list);
-    },
-  });
-  const footer = (
-    <>
-      <FormError />
-      <SubmitButton label={common('save')} />
-    </>
-  );
+
+  function save(values: EventValues, opening: EventValues): Promise<unknown> {
+    const body = eventBody(values, country);
+    if (!event) return createEvent(body);
+    return updateEvent(event.id, onlyChanged(body, body, eventBody(opening, country)));
+  }
 
   return (
-    <Form form={form} guard>
-      <Screen form title={t(event ? 'editEvent' : 'addEvent')} footer={footer}>
-        <EventFields country={country} hasSales={hasSales(event)} />
-        {event && <EndEvent event={event} />}
-      </Screen>
-    </Form>
+    <ListingForm
+      title={t(event ? 'editEvent' : 'addEvent')}
+      startsFrom={event ? eventValues(event) : blankEvent}
+      schema={eventSchema(useRules(), country)}
+      save={save}
+      onSaved={() => goBack(list)}
+    >
+      <EventFields country={country} hasSales={hasSales(event)} />
+      {event && <EndEvent event={event} />}
+    </ListingForm>
   );
 }
 

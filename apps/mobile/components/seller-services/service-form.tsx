@@ -1,9 +1,10 @@
 import type { Service } from '@city-market/core/api/bookings';
 import type { CountryCode } from '@city-market/core/countries';
 import { serviceTypeNames, serviceTypes } from '@city-market/core/service-types';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { WhenLoaded } from '@/components/business/when-loaded';
 import { EndingButton } from '@/components/listings/ending-button';
+import { ListingForm } from '@/components/listings/listing-form';
 import { FormPhotos } from '@/components/uploads/form-photos';
 import { CardSection } from '@/components/ui/card-section';
 import {
@@ -14,13 +15,9 @@ import {
   FormWhole,
 } from '@/components/ui/form/fields';
 import { onlyChanged } from '@/components/ui/form/changes';
-import { Form, FormError, SubmitButton } from '@/components/ui/form/form';
 import { useRules } from '@/components/ui/form/rules';
-import { useForm } from '@/components/ui/form/use-form';
 import { goBack } from '@/components/ui/go-back';
 import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
-import { toast } from '@/components/ui/toast';
 import { useBusiness } from '@/hooks/business';
 import {
   createService,
@@ -28,12 +25,17 @@ import {
   updateService,
   useOwnService,
 } from '@/hooks/seller-services';
-import { commonMessages } from '@/i18n/messages/common';
 import { sellerServiceMessages } from '@/i18n/messages/seller-services';
 import { useMessages } from '@/i18n/use-messages';
 import { useLanguage } from '@/stores/preferences';
 import { ClosedDatesField, WeeklyHoursField } from './hours-fields';
-import { blankService, serviceBody, serviceSchema, serviceValues } from './service-values';
+import {
+  blankService,
+  serviceBody,
+  serviceSchema,
+  serviceValues,
+  type ServiceValues,
+} from './service-values';
 
 const list = '/seller/services';
 
@@ -67,43 +69,32 @@ function ServiceFields({ country }: { country: CountryCode }): ReactNode {
 
 function ServiceForm({ country, service }: { country: CountryCode; service?: Service }): ReactNode {
   const t = useMessages(sellerServiceMessages);
-  const common = useMessages(commonMessages);
-  const [initialValues] = useState(service ? serviceValues(service) : blankService);
-  const form = useForm({
-    initialValues,
-    schema: serviceSchema(useRules(), country, t('noSlotFits')),
-    onSubmit: (values) => {
-      const body = serviceBody(values, country);
-      if (!service) return createService(body);
-      return updateService(service.id, onlyChanged(body, values, initialValues));
-    },
-    onDone: () => {
-      toast.success(common('saved'));
-      goBack(list);
-    },
-  });
-  const footer = (
-    <>
-      <FormError />
-      <SubmitButton label={common('save')} />
-    </>
-  );
+
+  function save(values: ServiceValues, opening: ServiceValues): Promise<unknown> {
+    const body = serviceBody(values, country);
+    if (!service) return createService(body);
+    return updateService(service.id, onlyChanged(body, values, opening));
+  }
 
   return (
-    <Form form={form} guard>
-      <Screen form title={t(service ? 'editService' : 'addService')} footer={footer}>
-        {service && <Notice tint="info">{t('bookingsKept')}</Notice>}
-        <ServiceFields country={country} />
-        {service && (
-          <EndingButton
-            label={t('deleteService')}
-            question={{ title: t('deleteTitle'), message: t('deleteHint') }}
-            run={() => deleteService(service.id)}
-            onDone={() => goBack(list)}
-          />
-        )}
-      </Screen>
-    </Form>
+    <ListingForm
+      title={t(service ? 'editService' : 'addService')}
+      startsFrom={service ? serviceValues(service) : blankService}
+      schema={serviceSchema(useRules(), country, t('noSlotFits'))}
+      save={save}
+      onSaved={() => goBack(list)}
+    >
+      {service && <Notice tint="info">{t('bookingsKept')}</Notice>}
+      <ServiceFields country={country} />
+      {service && (
+        <EndingButton
+          label={t('deleteService')}
+          question={{ title: t('deleteTitle'), message: t('deleteHint') }}
+          run={() => deleteService(service.id)}
+          onDone={() => goBack(list)}
+        />
+      )}
+    </ListingForm>
   );
 }
 
