@@ -39,12 +39,14 @@ function Row({
       role={role}
       aria-checked={checked}
       disabled={props.disabled}
+      // The hint may be the reason the choice is unavailable, so it stays readable.
+      dims={false}
       onPress={() => onChange(!checked)}
       className={cx('min-h-12 flex-row items-center gap-3 py-1.5', props.className)}
     >
       {icon && <IconDisc name={icon} tint={checked ? 'brand' : 'neutral'} size={38} />}
       <View className="flex-1">
-        <Text bold={checked && role === 'radio'}>{label}</Text>
+        <Text bold={checked && role === 'radio'} tone={props.disabled ? 'muted' : 'ink'}>{label}</Text>
         {hint ? (
           <Text variant="caption" tone="muted">
             {hint}
@@ -52,7 +54,7 @@ function Row({
         ) : null}
       </View>
       {end}
-      {children}
+      <View className={cx(props.disabled && 'opacity-30')}>{children}</View>
     </Tappable>
   );
 }

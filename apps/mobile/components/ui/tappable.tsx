@@ -5,15 +5,17 @@ import { cx } from './cx';
 interface TappableProps extends PressableProps {
   /** What a screen reader says, when the text inside would not say it well. */
   label?: string;
+  /** False when the content dims itself in part. */
+  dims?: boolean;
 }
 
-export function Tappable({ label, className, ...props }: TappableProps): ReactNode {
+export function Tappable({ label, dims = true, className, ...props }: TappableProps): ReactNode {
   return (
     <Pressable
       role="button"
       aria-label={label}
       {...props}
-      className={cx('active:opacity-70', props.disabled && 'opacity-50', className)}
+      className={cx('active:opacity-70', dims && props.disabled && 'opacity-50', className)}
     />
   );
 }

@@ -26,6 +26,8 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   Map: 'Map',
   Camera: 'Camera',
   Marker: 'Marker',
+  GeoJSONSource: 'GeoJSONSource',
+  Layer: 'Layer',
 }));
 jest.mock('expo-secure-store', () => ({
   getItemAsync: jest.fn(async () => null),
