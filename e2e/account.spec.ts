@@ -19,7 +19,9 @@ async function fillCart(page: Page, language: Language) {
   const reply = await page.request.get('/api/products?country=JO&limit=1');
   const [product] = (await reply.json()).items;
   await page.goto(`/product/${product.id}`);
-  await page.getByRole('button', { name: productDetailMessages.addToCart[language], exact: true }).click();
+  await page
+    .getByRole('button', { name: productDetailMessages.addToCart[language], exact: true })
+    .click();
   await page.goto('/account');
   await expect(tab(page, `${commonMessages.tabCart[language]} (1)`)).toBeVisible();
 }
@@ -52,7 +54,9 @@ for (const language of languages) {
   test.describe(language, () => {
     test.use({ locale: language, timezoneId: countries.JO.timeZone });
 
-    test('acceptance check 12: switching language mirrors the app and keeps the cart', async ({ page }) => {
+    test('acceptance check 12: switching language mirrors the app and keeps the cart', async ({
+      page,
+    }) => {
       await fillCart(page, language);
       expect(await tabsRunRightToLeft(page, language)).toBe(language === 'ar');
 
@@ -83,7 +87,9 @@ for (const language of languages) {
       await expect(tab(page, `${common('tabCart')} (1)`)).toHaveCount(0);
     });
 
-    test('a newcomer signs in by phone, after a foreign number and a wrong code', async ({ page }) => {
+    test('a newcomer signs in by phone, after a foreign number and a wrong code', async ({
+      page,
+    }) => {
       await page.goto('/');
       await button(page, common('signIn')).click();
       await field(page, auth('phone')).fill('+201001234567');
@@ -104,7 +110,11 @@ for (const language of languages) {
       await expect(button(page, `${account('profile')}: Rana`)).toBeVisible();
     });
 
-    test("a link to support passes through sign-in, and the operator's reply arrives live", async ({ page, browser, baseURL }) => {
+    test("a link to support passes through sign-in, and the operator's reply arrives live", async ({
+      page,
+      browser,
+      baseURL,
+    }) => {
       const name = `Shopper ${randomInt(1e9)}`;
       await page.goto('/support');
       await join(page, name);
@@ -139,7 +149,9 @@ for (const language of languages) {
       await button(page, account('deleteAction')).click();
 
       await expect(page.getByText(account('guestTitle'))).toBeVisible();
-      const me = await page.request.get('/api/me', { headers: { authorization: `Bearer ${String(token)}` } });
+      const me = await page.request.get('/api/me', {
+        headers: { authorization: `Bearer ${String(token)}` },
+      });
       expect(me.status()).toBe(401);
     });
   });

@@ -46,7 +46,9 @@ function Row({
     >
       {icon && <IconDisc name={icon} tint={checked ? 'brand' : 'neutral'} size={38} />}
       <View className="flex-1">
-        <Text bold={checked && role === 'radio'} tone={props.disabled ? 'muted' : 'ink'}>{label}</Text>
+        <Text bold={checked && role === 'radio'} tone={props.disabled ? 'muted' : 'ink'}>
+          {label}
+        </Text>
         {hint ? (
           <Text variant="caption" tone="muted">
             {hint}
