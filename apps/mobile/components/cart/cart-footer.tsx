@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSignIn } from '@/components/auth/use-sign-in';
 import { Button } from '@/components/ui/button';
-import { Price } from '@/components/ui/price';
 import { Text } from '@/components/ui/text';
 import { dismissReorderNotes } from '@/hooks/cart';
 import { useOnline } from '@/hooks/online';
@@ -12,6 +11,7 @@ import { cartMessages } from '@/i18n/messages/cart';
 import { useMessages } from '@/i18n/use-messages';
 import { acceptPrices } from '@/stores/cart';
 import type { ReviewedCart } from './review-cart';
+import { TotalBar } from './total-bar';
 
 export function CartFooter({ cart }: { cart: ReviewedCart }): ReactElement {
   const t = useMessages(cartMessages);
@@ -33,15 +33,12 @@ export function CartFooter({ cart }: { cart: ReviewedCart }): ReactElement {
           {t(online ? 'fixFirst' : 'offline')}
         </Text>
       )}
-      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
-        <View>
-          <Text variant="caption" tone="muted">
-            {t(pricing ? 'total' : 'subtotal')}
-          </Text>
-          <Price minor={pricing?.totalMinor ?? cart.subtotalMinor} tone="ink" />
-        </View>
+      <TotalBar
+        label={t(pricing ? 'total' : 'subtotal')}
+        minor={pricing?.totalMinor ?? cart.subtotalMinor}
+      >
         <Button className="grow" label={t('checkout')} disabled={held} onPress={checkOut} />
-      </View>
+      </TotalBar>
     </View>
   );
 }

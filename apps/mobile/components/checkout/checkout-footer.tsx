@@ -3,10 +3,9 @@ import { deliversTo } from '@city-market/core/distance';
 import { errors } from '@city-market/core/errors';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { TotalBar } from '@/components/cart/total-bar';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { Price } from '@/components/ui/price';
-import { Text } from '@/components/ui/text';
 import { useAddresses, useDeliveryAddresses } from '@/hooks/addresses';
 import type { PlaceOrder } from '@/hooks/checkout';
 import { useOnline } from '@/hooks/online';
@@ -79,13 +78,7 @@ export function CheckoutFooter(props: CheckoutFooterProps): ReactElement {
   return (
     <View className="gap-2">
       {warning ? <Notice tint={hindrance ? 'warning' : 'danger'}>{warning}</Notice> : null}
-      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
-        <View>
-          <Text variant="caption" tone="muted">
-            {cart('total')}
-          </Text>
-          <Price minor={totalMinor} tone="ink" />
-        </View>
+      <TotalBar label={cart('total')} minor={totalMinor}>
         {basket.needsAddress && !chosen ? (
           <Button
             className="grow"
@@ -102,7 +95,7 @@ export function CheckoutFooter(props: CheckoutFooterProps): ReactElement {
             onPress={place}
           />
         )}
-      </View>
+      </TotalBar>
     </View>
   );
 }

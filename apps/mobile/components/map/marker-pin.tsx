@@ -16,9 +16,11 @@ const icons: Record<Exclude<MapMarker['kind'], 'place'>, IconName> = {
 export function MarkerPin({ marker: { kind, label } }: { marker: MapMarker }): ReactElement {
   if (kind === 'place') {
     return (
-      <Text variant="caption" tone="muted" bold className="pt-8">
-        {label}
-      </Text>
+      <View className="pt-9">
+        <Text variant="caption" tone="muted" bold>
+          {label}
+        </Text>
+      </View>
     );
   }
   const prominent = kind === 'courier' || kind === 'venue';
