@@ -1,5 +1,5 @@
 import type { ReplyOf } from '@city-market/core/api/contract';
-import { MutationObserver, useQuery } from '@tanstack/react-query';
+import { MutationObserver, queryOptions, useQuery } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { request } from '@/services/api';
 import { queryClient } from '@/services/query-client';
@@ -19,12 +19,21 @@ export function useFavourites(): Paged<ReplyOf<'GET /favourites'>> {
   });
 }
 
+const idsQuery = queryOptions({
+  queryKey: idsKey,
+  queryFn: async ({ signal }) => (await request('GET /favourites/ids', { signal })).ids,
+});
+
+/** Asks for the hearts together with a page's products, rather than once its cards are drawn. */
+export function useEarlyFavourites(): void {
+  useQuery({ ...idsQuery, enabled: useSignedIn(), notifyOnChangeProps: [] });
+}
+
 /** Redraws its caller only when this one product's heart changes. */
 export function useIsFavourite(productId: string): boolean {
   const signedIn = useSignedIn();
   const { data: saved = false } = useQuery({
-    queryKey: idsKey,
-    queryFn: async ({ signal }) => (await request('GET /favourites/ids', { signal })).ids,
+    ...idsQuery,
     select: (ids) => ids.includes(productId),
     enabled: signedIn,
     // Hearts mount all the time while a list scrolls.

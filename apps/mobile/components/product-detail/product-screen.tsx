@@ -18,6 +18,7 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
 import { usePullToRefresh } from '@/components/ui/use-pull-to-refresh';
 import { useAddresses } from '@/hooks/addresses';
+import { useEarlyFavourites } from '@/hooks/favourites';
 import { previewOf, useProduct, useSimilarProducts } from '@/hooks/products';
 import { usePublicReviews } from '@/hooks/reviews';
 import { productDetailMessages } from '@/i18n/messages/product-detail';
@@ -97,6 +98,7 @@ export function ProductScreen(): ReactNode {
   // Asked now, or the sections that show them would have to wait for the product first.
   usePublicReviews({ kind: 'product', id });
   useAddresses();
+  useEarlyFavourites();
   const [preview] = useState(() => previewOf(id));
   const withdrawn = detail.error instanceof ApiFailure && detail.error.status === 404;
   const product = detail.data ?? preview;

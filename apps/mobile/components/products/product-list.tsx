@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { PagedList } from '@/components/ui/paged-list';
 import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
+import { useEarlyFavourites } from '@/hooks/favourites';
 import { commonMessages } from '@/i18n/messages/common';
 import { filterMessages } from '@/i18n/messages/filters';
 import { useMessages } from '@/i18n/use-messages';
@@ -54,6 +55,7 @@ export type ProductListProps = Omit<ComponentProps<typeof PagedList<Product>>, '
 };
 
 export function ProductList({ layout, outdated, ...list }: ProductListProps): ReactNode {
+  useEarlyFavourites();
   const remembered = useListLayout((state) => state.layout);
   const shown = layout ?? remembered;
   const { Item, ...shape } = layouts[shown];
