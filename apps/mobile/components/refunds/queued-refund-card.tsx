@@ -8,9 +8,9 @@ import { confirm } from '@/components/ui/confirm';
 import { DetailRow } from '@/components/ui/detail-row';
 import { Notice } from '@/components/ui/notice';
 import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useRecordRepayment } from '@/hooks/refunds';
-import { ltr } from '@/i18n/bidi';
 import { refundQueueMessages } from '@/i18n/messages/refund-queue';
 import { useFormat } from '@/i18n/use-format';
 import { useMessages } from '@/i18n/use-messages';
@@ -80,7 +80,6 @@ export function QueuedRefundCard({ refund, onDecide }: QueuedRefundCardProps): R
   const t = useMessages(refundQueueMessages);
   const { money } = useFormat();
   const { shopper, order, currency } = refund;
-  const contact = ltr(shopper.phone ?? shopper.email ?? '');
   return (
     <Card className="gap-3">
       <Tappable onPress={() => router.push(`/order/${refund.orderId}`)}>
@@ -88,7 +87,10 @@ export function QueuedRefundCard({ refund, onDecide }: QueuedRefundCardProps): R
       </Tappable>
       <RefundSummary refund={refund} forOperator />
       <View className="gap-1 rounded-2xl bg-raised px-3 py-2">
-        <DetailRow label={t('shopper')} value={`${shopper.name}\n${contact}`.trim()} />
+        <DetailRow label={t('shopper')} value={shopper.name} />
+        <Text ltr selectable variant="caption" tone="muted" align="end">
+          {shopper.phone ?? shopper.email}
+        </Text>
         <DetailRow
           label={t(`paid_${order.paymentMethod}`)}
           value={money(order.paidMinor, currency)}

@@ -2,9 +2,9 @@ import { sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { auditLedgers, describeMismatch } from '../../src/flows/audit-ledgers';
 import type { Database } from '../../src/platform/database/connection';
-import { useMarket } from '../support/loyalty';
+import { useMarket } from './market';
 
-const market = useMarket();
+const { server, market } = useMarket();
 let reference: string;
 
 beforeAll(async () => {
@@ -24,7 +24,7 @@ beforeAll(async () => {
 async function briefly<Result>(work: (db: Database) => Promise<Result>) {
   let result: Result | undefined;
   const undo = new Error('undo');
-  await market.db
+  await server.context.db
     .transaction(async (db) => {
       result = await work(db);
       throw undo;
@@ -68,7 +68,7 @@ describe('the database', () => {
 
 describe('the audit', () => {
   it('finds nothing wrong with honest books', async () => {
-    expect(await auditLedgers(market.db)).toEqual([]);
+    expect(await auditLedgers(server.context.db)).toEqual([]);
   });
 
   it('names the order, the figure and both values', async () => {

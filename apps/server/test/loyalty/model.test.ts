@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { auditLedgers } from '../../src/flows/audit-ledgers';
-import { useMarket } from '../support/loyalty';
+import { useMarket } from './market';
 import { actions, type Dice, type Run } from './model/actions';
 import { Books, sum, type Country } from './model/books';
 
-const market = useMarket();
+const { server, market } = useMarket();
 
 const steps = 250;
 const seeds = process.env.MODEL_SEEDS?.split(',').map(Number) ?? [1, 2, 3];
@@ -80,7 +80,7 @@ it.each(seeds)(
     for (const order of books.orders)
       seen.add(`${order.kind} ${order.status}`).add(`${order.method} ${order.status}`);
     await expectNothingFromNothing(run);
-    expect(await auditLedgers(market.db)).toEqual([]);
+    expect(await auditLedgers(server.context.db)).toEqual([]);
   },
 );
 

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { days, hours, refusalOf, useMarket } from '../support/loyalty';
+import { days, hours, refusalOf } from '../support/loyalty';
+import { useMarket } from './market';
 
-const market = useMarket();
+const { market } = useMarket();
 
 describe('spending and earning', () => {
   it('acceptance check 5: of 5,000 points, a subtotal of 20 takes 1,000 and costs 10 less', async () => {

@@ -1,8 +1,9 @@
 import type { Order } from '@city-market/core/api/order-shapes';
 import { describe, expect, it } from 'vitest';
-import { days, hours, refusalOf, useMarket, type Shopper } from '../support/loyalty';
+import { days, hours, refusalOf, type Shopper } from '../support/loyalty';
+import { useMarket } from './market';
 
-const market = useMarket();
+const { market } = useMarket();
 
 const reread = (shopper: Shopper, { id }: Order) =>
   shopper.call('GET /orders/:id', { params: { id } });

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { days, refusalOf, useMarket, type Shopper } from '../support/loyalty';
+import { days, refusalOf, type Shopper } from '../support/loyalty';
+import { useMarket } from './market';
 
-const market = useMarket();
+const { market } = useMarket();
 
 async function received(shopper: Shopper, productId?: string) {
   const order = await shopper.buy(900, { productId });

@@ -1,10 +1,11 @@
 import { afterEach, expect, it } from 'vitest';
 import { auditLedgers } from '../../src/flows/audit-ledgers';
-import { refusalOf, useMarket } from '../support/loyalty';
+import { refusalOf } from '../support/loyalty';
+import { useMarket } from '../loyalty/market';
 
-const market = useMarket();
+const { server, market } = useMarket();
 
-afterEach(async () => expect(await auditLedgers(market.db)).toEqual([]));
+afterEach(async () => expect(await auditLedgers(server.context.db)).toEqual([]));
 
 /** How many of the calls ended each way. */
 async function outcomes(calls: Promise<unknown>[]) {

@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { CartItem, CheckoutBody } from '@city-market/core/api/checkout';
 import type { RefundDecision } from '@city-market/core/api/refunds';
 import { minorPerUnit, type CountryCode } from '@city-market/core/countries';
+import type { Language } from '@city-market/core/language';
 import type { OrderKind, PaymentMethod } from '@city-market/core/orders';
 import type { RefundDestination } from '@city-market/core/refunds';
 import { weekdays } from '@city-market/core/slots';
-import { beforeAll } from 'vitest';
 import type { Client } from './client';
 import { act, deliver, productLine, readOrder, settleCard, topUp } from './ordering';
-import { makeAddress, makeSeller, operator, signIn } from './people';
-import { useServer, type TestServer } from './server';
+import { makeAddress, makeSeller, operator, signIn, type Person } from './people';
 
 export const hours = (count: number) => count * 3_600;
 export const days = (count: number) => hours(24 * count);
@@ -40,7 +39,7 @@ export class Shopper {
   call: Client['call'];
 
   constructor(
-    readonly client: Client,
+    readonly client: Person,
     private readonly market: Market,
   ) {
     this.call = client.call.bind(client);
@@ -109,17 +108,18 @@ export class Market {
   private readonly sellers = new Map<string, ReturnType<typeof makeSeller>>();
   private readonly owners = new Map<string, Client>();
 
-  constructor(private readonly server: TestServer) {
+  constructor(private readonly server: Client) {
     this.operator = server;
   }
 
-  get db() {
-    return this.server.context.db;
+  async open() {
+    this.operator = await operator(this.server);
+    return this;
   }
 
   /** Points are earned with a real order, which moves the clock two days. */
-  async shopper({ country = 'JO' as CountryCode, points = 0 } = {}) {
-    const shopper = new Shopper(await signIn(this.server, { country }), this);
+  async shopper({ country = 'JO' as CountryCode, lang = 'en' as Language, points = 0 } = {}) {
+    const shopper = new Shopper(await signIn(this.server, { country, lang }), this);
     if (points > 0) {
       await this.complete(await shopper.buy(points * minorPerUnit(country), { method: 'card' }));
     }
@@ -231,13 +231,4 @@ export class Market {
   async refund(shopper: Shopper, ...request: Parameters<Shopper['askRefund']>) {
     return this.decide((await shopper.askRefund(...request)).id, { status: 'approved' });
   }
-}
-
-export function useMarket() {
-  const server = useServer();
-  const market = new Market(server);
-  beforeAll(async () => {
-    market.operator = await operator(server);
-  });
-  return market;
 }
