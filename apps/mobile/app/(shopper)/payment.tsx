@@ -15,7 +15,9 @@ export default function PaymentScreen(): ReactElement {
   const { checkout } = useLocalSearchParams<{ checkout: string }>();
   const payment = usePayment(checkout);
   const check = usePaymentStep(checkout);
-  const url = useHostedPage(({ page }) => (page?.checkoutId === checkout ? page.paymentUrl : null));
+  const url = useHostedPage(({ page }) =>
+    page && page.checkoutId === checkout ? page.paymentUrl : null,
+  );
   return (
     <Screen title={t('title')}>
       {url || check.isPending ? (

@@ -1,7 +1,9 @@
 import type { Slot } from '@city-market/core/api/bookings';
+import { countries } from '@city-market/core/countries';
 import type { ErrorCode } from '@city-market/core/errors';
+import { wallClock } from '@city-market/core/zoned-time';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { SlotPicker } from '@/components/bookings/slot-picker';
 import { Card } from '@/components/ui/card';
 import { goBack } from '@/components/ui/go-back';
@@ -11,6 +13,8 @@ import { checkoutMessages } from '@/i18n/messages/checkout';
 import { useMessages } from '@/i18n/use-messages';
 import { describeFailure, isRefusal } from '@/services/api-failure';
 import type { Reservation } from '@/services/checkout-link';
+import { serverNow } from '@/services/server-clock';
+import { useCountry } from '@/stores/preferences';
 
 const lost: ErrorCode[] = ['slot_taken', 'sold_out', 'event_started', 'event_cancelled'];
 
@@ -26,8 +30,23 @@ interface ReservationRefusalProps {
   onReplaced: () => void;
 }
 
-function FreshSlots(props: { serviceId: string; onReplaced: () => void }): ReactElement {
+interface FreshSlotsProps {
+  serviceId: string;
+  /** When the lost slot started. */
+  start: string;
+  onReplaced: () => void;
+}
+
+function FreshSlots(props: FreshSlotsProps): ReactElement {
   const choice = useSlotChoice(props.serviceId);
+  const { timeZone } = countries[useCountry()];
+  // On any other day, the same hour could be picked by mistake.
+  const showLostDay = useEffectEvent(() => {
+    const start = new Date(props.start);
+    if (start.getTime() > serverNow()) choice.showDay(wallClock(start, timeZone).day);
+  });
+  useEffect(() => showLostDay(), []);
+
   function pick(slot: Slot): void {
     choice.pick(slot);
     router.setParams({ slotId: slot.id, start: slot.start });
@@ -56,7 +75,11 @@ export function ReservationRefusal(props: ReservationRefusalProps): ReactElement
       <Notice tint="danger" title={describeFailure(error)}>
         {t('pickAnother')}
       </Notice>
-      <FreshSlots serviceId={reservation.serviceId} onReplaced={onReplaced} />
+      <FreshSlots
+        serviceId={reservation.serviceId}
+        start={reservation.start}
+        onReplaced={onReplaced}
+      />
     </>
   );
 }
