@@ -8,7 +8,10 @@ import type { Notice } from './push/notices';
 // In a browser news arrives as toasts, which need no permission and leave nothing behind.
 
 export async function notify({ title, body, href }: Notice): Promise<void> {
-  if (window.location.pathname === href) return;
+  const { pathname } = window.location;
+  // A conversation that was just started carries on at the address it started from.
+  const inNewConversation = pathname === '/support/new' && href.startsWith('/support/');
+  if (pathname === href || inNewConversation) return;
   const label = translator(noticeMessages, usePreferences.getState().language)('open');
   toast.info(`${title}: ${body}`, { label, onPress: () => router.push(href as Href) });
 }
