@@ -1,5 +1,5 @@
-export { adjustSellerRating, applyToSell, closeBusiness, updateSellerSettings } from './business';
-export { findSeller, listSellers, requireVerifiedSeller } from './directory';
+export { adjustSellerRating, applyToSell, closeBusiness } from './business';
+export { findSeller, requireVerifiedSeller } from './directory';
 export { presentSeller } from './present';
 export { sellerRoutes } from './routes';
 export { sellers, type SellerRow } from './tables';

@@ -1,2 +1,2 @@
 export { supportRoutes } from './routes';
-export { addMessage, eraseThreads, startThread } from './threads';
+export { eraseThreads } from './threads';
