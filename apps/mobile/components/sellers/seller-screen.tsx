@@ -12,6 +12,7 @@ import { LayoutSwitch } from '@/components/products/product-list';
 import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
+import { useAddresses } from '@/hooks/addresses';
 import { useSeller } from '@/hooks/sellers';
 import { productMessages } from '@/i18n/messages/products';
 import { sellerListMessages } from '@/i18n/messages/sellers';
@@ -27,6 +28,8 @@ export function SellerScreen(): ReactNode {
   const query = useSeller(id);
   const browsing = useBrowsing({ sellerId: id });
   const [scrolled, onScroll] = useScrolledPast(bannerHeight);
+  // The delivery terms need these, and would otherwise ask only once the seller has loaded.
+  useAddresses();
   const seller = query.data;
   if (!seller && query.error) {
     return (
