@@ -21,8 +21,22 @@ async function pendingOrders(db: Database, holder: Holder): Promise<PendingOrder
     .select({ id: refunds.id })
     .from(refunds)
     .where(and(eq(refunds.orderId, orders.id), eq(refunds.status, 'requested')));
+  const { id, reference, sellerName, status, country, totalMinor, refundedMinor } = orders;
+  const { deliveredAt, eta, dueAt } = orders;
+  const columns = {
+    id,
+    reference,
+    sellerName,
+    status,
+    country,
+    totalMinor,
+    refundedMinor,
+    deliveredAt,
+    eta,
+    dueAt,
+  };
   const rows = await db
-    .select({ order: orders, disputed: exists(openRefund).mapWith(Boolean) })
+    .select({ order: columns, disputed: exists(openRefund).mapWith(Boolean) })
     .from(orders)
     .where(
       and(

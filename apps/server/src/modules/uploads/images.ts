@@ -23,12 +23,15 @@ export interface PhotoFiles {
   thumbhash: Uint8Array;
 }
 
+/** Starts a pipeline on decoded pixels. Sharp's own `clone` would copy them every time. */
+type Picture = () => Sharp;
+
 function within(image: Sharp, side: number): Sharp {
   return image.resize(side, side, { fit: 'inside', withoutEnlargement: true });
 }
 
 /** Decodes to upright pixels, leaving all metadata behind. Null when the bytes are no picture. */
-async function decode(bytes: Buffer, side: number): Promise<Sharp | null> {
+async function decode(bytes: Buffer, side: number): Promise<Picture | null> {
   if (bytes.length === 0) return null;
   // Many phones write JPEGs that decode with warnings; only a cut-off file is refused.
   const image = sharp(bytes, { failOn: 'truncated', limitInputPixels: false });
@@ -43,20 +46,20 @@ async function decode(bytes: Buffer, side: number): Promise<Sharp | null> {
     .catch(() => null);
   if (!pixels) return null;
   const { width, height, channels } = pixels.info;
-  return sharp(pixels.data, { raw: { width, height, channels } });
+  return () => sharp(pixels.data, { raw: { width, height, channels } });
 }
 
-async function encodeCard(image: Sharp): Promise<Buffer> {
+async function encodeCard(image: Picture): Promise<Buffer> {
   let card: Buffer = Buffer.alloc(0);
   for (const { side, quality } of cardAttempts) {
-    card = await within(image.clone(), side).webp({ quality, effort: 3 }).toBuffer();
+    card = await within(image(), side).webp({ quality, effort: 3 }).toBuffer();
     if (card.length < cardBytes) break;
   }
   return card;
 }
 
-async function hashOf(image: Sharp): Promise<Uint8Array> {
-  const { data, info } = await within(image.clone(), 48)
+async function hashOf(image: Picture): Promise<Uint8Array> {
+  const { data, info } = await within(image(), 48)
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -67,7 +70,7 @@ export async function encodePhoto(bytes: Buffer): Promise<PhotoFiles> {
   const image = await decode(bytes, longestSide.photo);
   if (!image) throw new ApiError('unreadable_photo');
   const [full, card, thumbhash] = await Promise.all([
-    image.clone().webp({ quality: 80, effort: 2 }).toBuffer(),
+    image().webp({ quality: 80, effort: 2 }).toBuffer(),
     encodeCard(image),
     hashOf(image),
   ]);
@@ -77,5 +80,5 @@ export async function encodePhoto(bytes: Buffer): Promise<PhotoFiles> {
 export async function encodeDocumentPicture(bytes: Buffer): Promise<Buffer> {
   const image = await decode(bytes, longestSide.document);
   if (!image) throw new ApiError('unreadable_document');
-  return image.webp({ quality: 85, effort: 2 }).toBuffer();
+  return image().webp({ quality: 85, effort: 2 }).toBuffer();
 }

@@ -8,6 +8,7 @@ import { schedule, type DeadlineHandler } from '../../platform/deadlines/schedul
 import type { Work } from '../../platform/database/transaction';
 import { ApiError, invalidFields } from '../../platform/http/api-error';
 import { encodeDocumentPicture, encodePhoto } from './images';
+import { inTurn } from './in-turn';
 import { uploads } from './tables';
 
 const uploadsPerDay = 2_000;
@@ -26,7 +27,7 @@ function put(context: Context, path: string, bytes: Buffer): Promise<void> {
 }
 
 async function storePhoto(context: Context, bytes: Buffer): Promise<string> {
-  const { full, card, thumbhash } = await encodePhoto(bytes);
+  const { full, card, thumbhash } = await inTurn(() => encodePhoto(bytes));
   const path = `${photoPrefix}${randomUUID()}.${Buffer.from(thumbhash).toString('base64url')}.webp`;
   await Promise.all([put(context, path, full), put(context, photoOf(path).cardPath, card)]);
   return path;
@@ -35,7 +36,7 @@ async function storePhoto(context: Context, bytes: Buffer): Promise<string> {
 async function storeDocument(context: Context, bytes: Buffer): Promise<string> {
   const pdf = bytes.subarray(0, 5).toString('latin1') === '%PDF-';
   const path = `${documentPrefix}${randomUUID()}.${pdf ? 'pdf' : 'webp'}`;
-  await put(context, path, pdf ? bytes : await encodeDocumentPicture(bytes));
+  await put(context, path, pdf ? bytes : await inTurn(() => encodeDocumentPicture(bytes)));
   return path;
 }
 
