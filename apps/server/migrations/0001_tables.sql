@@ -490,6 +490,12 @@ CREATE TABLE "deadlines" (
 	CONSTRAINT "deadlines_kind_subject_id_pk" PRIMARY KEY("kind","subject_id")
 );
 --> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
 CREATE TABLE "sandbox_card_pages" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"checkout_id" uuid NOT NULL,
@@ -505,6 +511,11 @@ CREATE TABLE "sandbox_card_refunds" (
 	"refund_id" uuid NOT NULL,
 	"page_id" uuid NOT NULL,
 	"amount_minor" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sandbox_state" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -19,8 +19,8 @@ const fieldProblems = {
     en: 'The text has characters that cannot be saved',
   },
   ambiguous_amount: {
-    ar: 'لا نعرف إن كانت الفاصلة للآلاف أم للكسور. اكتب المبلغ دون فاصل الآلاف',
-    en: 'The separator could mean thousands or decimals. Type the amount without a thousands separator',
+    ar: 'لا نعرف إن كانت الفاصلة للآلاف أم للكسور. استخدم النقطة للكسور واحذف فاصل الآلاف',
+    en: 'The separator could mean thousands or decimals. Use a point for decimals and no thousands separator',
   },
   too_many_decimals: {
     ar: 'الحد الأقصى للخانات العشرية {limit}',

@@ -16,6 +16,9 @@ export const limits = {
   cartLines: 100,
   photos: 8,
   bodyBytes: 256 * 1024,
+  bodyDepth: 8,
+  /** From one network address, which many phones may share. */
+  requestsPerMinute: 6_000,
   uploadBytes: 25 * 1024 * 1024,
   imagePixels: 120_000_000,
 } as const;

@@ -10,6 +10,8 @@ export type LiveMessage =
       reference: string;
       kind: string;
       status: string;
+      /** What happened, since some steps leave the status as it was. */
+      step: string;
       audience: 'shopper' | 'seller';
       /** The recipient caused the change, so it needs no notification. */
       ownAction: boolean;

@@ -1,3 +1,4 @@
+import type { Context } from './context';
 import type { DeadlineHandler } from './deadlines/schedule';
 import type { Route } from './http/route';
 
@@ -5,4 +6,6 @@ import type { Route } from './http/route';
 export interface Area {
   routes: Route[];
   deadlines: DeadlineHandler[];
+  /** Housekeeping that every server repeats, and that no answer's correctness waits for. */
+  chores?: { everyMs: number; run(context: Context): Promise<unknown> }[];
 }

@@ -2,7 +2,7 @@ import type { CountryCode } from '@city-market/core/countries';
 import type { LiveMessage } from '@city-market/core/live';
 import type { FastifyBaseLogger } from 'fastify';
 import type { CardProvider } from './card-provider';
-import type { Database } from './database/connection';
+import type { Database, Transaction } from './database/connection';
 import type { FileStore } from './files/file-store';
 import type { Messenger } from './messaging/messenger';
 
@@ -35,6 +35,8 @@ export interface Settings {
 export interface Context {
   settings: Settings;
   db: Database;
+  /** Features call this through `transact`. */
+  transaction: Transaction;
   clock: Clock;
   files: FileStore;
   messenger: Messenger;

@@ -16,7 +16,7 @@ export async function transact<Result>(
   operation: (work: Work) => Promise<Result>,
 ): Promise<Result> {
   const news: [Audience, LiveMessage][] = [];
-  const result = await context.db.transaction((db) =>
+  const result = await context.transaction((db) =>
     operation({ db, now: context.clock.now(), tell: (...entry) => void news.push(entry) }),
   );
   for (const [audience, message] of news) context.live.send(audience, message);
