@@ -1,7 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
 const api = 'apps/server/test';
-const shared = { testTimeout: 120_000, hookTimeout: 120_000, expect: { poll: { timeout: 10_000 } } };
+const shared = {
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 10_000 } },
+};
 
 // `--mode postgres` runs the API suite on a throwaway cluster, with the tests that need one.
 export default defineConfig(({ mode }) => ({

@@ -26,14 +26,23 @@ async function exportWeb() {
     cwd: join(root, 'apps/mobile'),
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
   });
-  copyFileSync(join(root, 'node_modules/maplibre-gl/dist', mapWorker), join(root, output, mapWorker));
+  copyFileSync(
+    join(root, 'node_modules/maplibre-gl/dist', mapWorker),
+    join(root, output, mapWorker),
+  );
   await writeServiceWorker(join(root, output));
   compressFiles(join(root, output));
 }
 
 await keepUpToDate({
   doing: 'Building the web app (a few minutes the first time)',
-  inputs: ['package-lock.json', 'scripts/build-web.mjs', 'scripts/service-worker.mjs', 'packages/core/src', 'apps/mobile'],
+  inputs: [
+    'package-lock.json',
+    'scripts/build-web.mjs',
+    'scripts/service-worker.mjs',
+    'packages/core/src',
+    'apps/mobile',
+  ],
   output,
   make: exportWeb,
 });

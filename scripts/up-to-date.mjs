@@ -5,7 +5,8 @@ import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('..', import.meta.url));
 
-const notSource = /^(\..*|node_modules|dist|android|ios|tests|expo-env\.d\.ts|.*\.(test\.ts|tsbuildinfo))$/;
+const notSource =
+  /^(\..*|node_modules|dist|android|ios|tests|expo-env\.d\.ts|.*\.(test\.ts|tsbuildinfo))$/;
 
 function addToHash(hash, path) {
   const full = join(root, path);

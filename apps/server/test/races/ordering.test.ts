@@ -10,34 +10,12 @@ import {
   settleCard,
   topUp,
 } from '../support/ordering';
+import { race, tally, times } from '../support/racing';
 import { useServer } from '../support/server';
 
 const server = useServer();
 const scene = new Scene(server);
 auditAfterAll(server);
-
-const times = <Item>(count: number, make: (index: number) => Promise<Item>) =>
-  Promise.all(Array.from({ length: count }, (_, index) => make(index)));
-
-function tally(outcomes: { status: number; body: { code?: string } }[]) {
-  const counts: Record<string, number> = {};
-  for (const { status, body } of outcomes) {
-    const name = status === 200 ? 'ok' : (body.code ?? 'unknown');
-    counts[name] = (counts[name] ?? 0) + 1;
-  }
-  return counts;
-}
-
-/** Prepares every request first, so that the checkouts themselves start together. */
-async function race(carts: Parameters<typeof checkoutInput>[]) {
-  const starts = await Promise.all(
-    carts.map(async (cart) => {
-      const input = await checkoutInput(...cart);
-      return () => cart[0].attempt('POST /orders', input);
-    }),
-  );
-  return Promise.all(starts.map((start) => start()));
-}
 
 describe('racing checkouts', () => {
   it('50 shoppers for the last 5 units make exactly 5 orders', async () => {

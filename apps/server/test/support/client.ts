@@ -28,7 +28,8 @@ function checkAgainstContract(key: RouteKey, body: unknown) {
   const { reply }: RouteSpec = contract[key];
   if (!reply) return;
   const parsed = reply.safeParse(body);
-  if (!parsed.success) throw new Error(`${key} broke its contract\n${z.prettifyError(parsed.error)}`);
+  if (!parsed.success)
+    throw new Error(`${key} broke its contract\n${z.prettifyError(parsed.error)}`);
   deepStrictEqual(body, JSON.parse(JSON.stringify(parsed.data)));
 }
 

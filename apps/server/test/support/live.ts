@@ -15,6 +15,8 @@ export async function listen({ url, token }: Client) {
   onTestFinished(() => void socket.close());
   const messages: LiveMessage[] = [];
   socket.on(liveEvent, (message: LiveMessage) => messages.push(message));
-  await new Promise<void>((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
+  await new Promise<void>((resolve, reject) =>
+    socket.on('connect', resolve).on('connect_error', reject),
+  );
   return { socket, messages };
 }

@@ -39,13 +39,27 @@ export async function startCluster(settings: string[] = []) {
   await chmod(folder, 0o777);
   const data = join(folder, 'data');
   const port = await freePort();
-  const options = [`port=${port}`, 'listen_addresses=127.0.0.1', 'unix_socket_directories=', ...settings];
+  const options = [
+    `port=${port}`,
+    'listen_addresses=127.0.0.1',
+    'unix_socket_directories=',
+    ...settings,
+  ];
   const control = (...args: string[]) =>
     runAsOwner('pg_ctl', ['-D', data, '-l', join(folder, 'log'), '-w', ...args]);
   const start = () => control('-o', options.map((option) => `-c ${option}`).join(' '), 'start');
 
   const locale = process.platform === 'darwin' ? 'en_US.UTF-8' : 'C.UTF-8';
-  await runAsOwner('initdb', ['-D', data, '-U', 'postgres', '-A', 'trust', '-N', `--locale=${locale}`]);
+  await runAsOwner('initdb', [
+    '-D',
+    data,
+    '-U',
+    'postgres',
+    '-A',
+    'trust',
+    '-N',
+    `--locale=${locale}`,
+  ]);
   await start();
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   return {

@@ -26,7 +26,9 @@ async function readStamp(db: Database, mode: Settings['mode']): Promise<Stamp> {
   const { rows } = await db.execute<Stamp>(sql`select mode, migrations from city_market`);
   const [stamp] = rows;
   if (stamp?.mode === mode) return stamp;
-  throw new SetupError(`This database was made in ${stamp?.mode} mode; ${mode} mode needs its own.`);
+  throw new SetupError(
+    `This database was made in ${stamp?.mode} mode; ${mode} mode needs its own.`,
+  );
 }
 
 /**

@@ -34,7 +34,9 @@ export function connectPostgres(
   const handles = new WeakMap<pg.PoolClient, Database>();
 
   // Drizzle's own transaction never returns the connection to the pool when BEGIN fails.
-  async function transaction<Result>(operation: (db: Database) => Promise<Result>): Promise<Result> {
+  async function transaction<Result>(
+    operation: (db: Database) => Promise<Result>,
+  ): Promise<Result> {
     const client = await pool.connect();
     const db = handles.get(client) ?? drizzle(client, { casing: 'snake_case' });
     handles.set(client, db);
@@ -52,5 +54,10 @@ export function connectPostgres(
     }
   }
 
-  return { pool, db: drizzle(pool, { casing: 'snake_case' }), transaction, close: () => pool.end() };
+  return {
+    pool,
+    db: drizzle(pool, { casing: 'snake_case' }),
+    transaction,
+    close: () => pool.end(),
+  };
 }

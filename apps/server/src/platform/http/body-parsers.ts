@@ -16,14 +16,18 @@ function acceptJson(scope: FastifyInstance): void {
     { parseAs: 'string' },
     (request, text, done) =>
       void parse(request, text || '{}', (error, body: unknown) =>
-        nestsDeeperThan(body, limits.bodyDepth) ? done(new ApiError('too_large')) : done(error, body),
+        nestsDeeperThan(body, limits.bodyDepth)
+          ? done(new ApiError('too_large'))
+          : done(error, body),
       ),
   );
 }
 
 /** Providers sign the exact bytes of a callback, so those must arrive untouched. */
 function acceptBytes(scope: FastifyInstance): void {
-  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
+    done(null, bytes),
+  );
 }
 
 async function acceptFile(scope: FastifyInstance): Promise<void> {

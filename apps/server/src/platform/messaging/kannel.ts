@@ -11,7 +11,10 @@ export interface KannelSettings {
 const timeoutMs = 10_000;
 const beyondAscii = /[^\x20-\x7e\n]/;
 
-export function kannelSender({ url, ...account }: KannelSettings): (message: Message) => Promise<void> {
+export function kannelSender({
+  url,
+  ...account
+}: KannelSettings): (message: Message) => Promise<void> {
   return async ({ to, text }) => {
     const encoding = beyondAscii.test(text) ? { coding: '2', charset: 'utf8' } : {};
     const address = new URL(url);

@@ -19,7 +19,9 @@ export function smtpSender(url: string, from: string): (message: Message) => Pro
       await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
     } catch (error) {
       // The mail server's own words often quote the address, which must stay out of the logs.
-      throw new Error(`The mail server did not take the message (${(error as { code?: string }).code})`);
+      throw new Error(
+        `The mail server did not take the message (${(error as { code?: string }).code})`,
+      );
     }
   };
 }
