@@ -3,11 +3,11 @@ import { parseEmail } from '@city-market/core/email';
 import type { Language } from '@city-market/core/language';
 import { parseMobile } from '@city-market/core/phone';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
-import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
-import { transact, type Work } from '../../platform/database/transaction';
+import { transact, type Work, type WorkContext } from '../../platform/database/transaction';
 import { found } from '../../platform/http/api-error';
 import type { Viewer } from '../../platform/http/route';
+import { SetupError } from '../../platform/setup-error';
 import { addresses, sessions, users, type UserRow } from './tables';
 
 /** The phone or the email is already in its normal form. */
@@ -84,11 +84,11 @@ function operatorAccount(phoneOrEmail: string): NewAccount {
     return phone.ok ? [{ ...defaults, country, phone: phone.value }] : [];
   });
   if (reading && others.length === 0) return reading;
-  throw new Error('Give an email address, or a mobile number with its dialling code.');
+  throw new SetupError('Give an email address, or a mobile number with its dialling code.');
 }
 
 /** The only way to become an operator in live mode. Makes the account if there is none. */
-export function makeOperator(context: Context, phoneOrEmail: string): Promise<UserRow> {
+export function makeOperator(context: WorkContext, phoneOrEmail: string): Promise<UserRow> {
   return transact(context, async (work) => {
     const { id } = await ensureAccount(work, operatorAccount(phoneOrEmail));
     return updateUser(work.db, id, { role: 'operator' });

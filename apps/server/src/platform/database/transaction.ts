@@ -11,8 +11,10 @@ export interface Work {
   tell(audience: Audience, message: LiveMessage): void;
 }
 
+export type WorkContext = Pick<Context, 'transaction' | 'clock' | 'live'>;
+
 export async function transact<Result>(
-  context: Context,
+  context: WorkContext,
   operation: (work: Work) => Promise<Result>,
 ): Promise<Result> {
   const news: [Audience, LiveMessage][] = [];
