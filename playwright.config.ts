@@ -1,17 +1,21 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './e2e/support/chromium';
-import type { LanguageOption } from './e2e/support/test';
+import type { AppOptions } from './e2e/support/fixtures';
 
-export default defineConfig<LanguageOption>({
+export default defineConfig<AppOptions>({
   testDir: 'e2e',
-  globalSetup: './e2e/support/build.ts',
+  globalSetup: './e2e/support/prepare.ts',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  workers: process.env.CI ? '75%' : 1,
+  fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
+    timezoneId: 'Asia/Amman',
+    // A service worker hides requests from `page.route`. The test that needs it turns it on.
+    serviceWorkers: 'block',
     hasTouch: true,
     actionTimeout: 20_000,
     reducedMotion: 'reduce',

@@ -188,9 +188,7 @@ test('acceptance check 9: the operator approves 10 of a paid 30, and it reaches 
   await button(page, refunds('send')).click();
   await expect(text(page, refunds('progress_requested'))).toBeVisible();
 
-  await market.operator.call('PATCH /me', { body: { lang: language } });
-  const desk = await anotherPhone();
-  await desk.addInitScript(`localStorage['session-token'] = '${market.operator.token}'`);
+  const desk = await anotherPhone(market.operator);
   await desk.goto('/operator/refunds');
   const card = desk.getByRole('button', { name: order.reference }).locator('..');
   await card.getByRole('button', { name: queue('approve') }).click();

@@ -42,24 +42,25 @@ async function scan(qrCode: Locator) {
 }
 
 test('acceptance check 4: of two shoppers booking one slot, one sees "Slot just taken"', async ({
-  api,
+  server,
   language,
-  openAs,
+  anotherPhone,
 }) => {
   const [t, checkout] = [
     translator(bookingMessages, language),
     translator(checkoutMessages, language),
   ];
   const format = formatter(language, 'JO');
-  const seller = await makeSeller(api);
+  const seller = await makeSeller(server);
   const service = await makeService(seller);
-  const date = await comingDay(api);
-  const [wanted = '', next = ''] = (await freeSlots(api, service, date)).map((slot) =>
+  const date = await comingDay(server);
+  const [wanted = '', next = ''] = (await freeSlots(server, service, date)).map((slot) =>
     format.time(slot.start),
   );
 
   async function reachCheckout() {
-    const page = await openAs(await signIn(api), `/service/${service.id}`);
+    const page = await anotherPhone(await signIn(server));
+    await page.goto(`/service/${service.id}`);
     await radio(page, format.day(date, 'UTC')).click();
     await radio(page, wanted).click();
     await button(page, t('book')).click();
@@ -95,18 +96,19 @@ test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
   test('acceptance check 11: a ticket never viewed shows its QR code offline', async ({
-    api,
+    server,
     language,
-    openAs,
+    anotherPhone,
   }) => {
     const [t, common] = [
       translator(ticketMessages, language),
       translator(commonMessages, language),
     ];
-    const event = await makeEvent(await makeSeller(api));
-    const shopper = await signIn(api);
+    const event = await makeEvent(await makeSeller(server));
+    const shopper = await signIn(server);
     await topUp(shopper, 50_000);
-    const page = await openAs(shopper, `/event/${event.id}`);
+    const page = await anotherPhone(shopper);
+    await page.goto(`/event/${event.id}`);
     await button(page, common('increase', { label: 'Stalls' })).click();
     await button(page, common('increase', { label: 'Stalls' })).click();
     await button(page, translator(eventMessages, language)('getTickets')).click();
@@ -136,18 +138,19 @@ test.describe('with the service worker', () => {
 });
 
 test('a seller lists a service whose slots follow its hours and days off', async ({
-  api,
+  server,
   language,
-  openAs,
+  anotherPhone,
 }) => {
   const [t, common] = [
     translator(sellerServiceMessages, language),
     translator(commonMessages, language),
   ];
-  const seller = await makeSeller(api);
-  const dayOff = await comingDay(api);
+  const seller = await makeSeller(server);
+  const dayOff = await comingDay(server);
   const day = formatter(language, 'JO').weekdayName(6);
-  const page = await openAs(seller, '/seller/services/new');
+  const page = await anotherPhone(seller);
+  await page.goto('/seller/services/new');
   await field(page, t('title')).fill('Night wash');
   await page.getByRole('button', { name: `${t('type')}:` }).click();
   await radio(page, serviceTypeNames.car_wash[language]).click();
@@ -177,17 +180,18 @@ test('a seller lists a service whose slots follow its hours and days off', async
 });
 
 test('an organiser lists an event, checks a ticket in once, then cancels', async ({
-  api,
+  server,
   language,
-  openAs,
+  anotherPhone,
 }) => {
   const [t, common] = [
     translator(sellerEventMessages, language),
     translator(commonMessages, language),
   ];
-  const [seller, shopper] = [await makeSeller(api), await signIn(api)];
-  const date = await comingDay(api);
-  const page = await openAs(seller, '/seller/events/new');
+  const [seller, shopper] = [await makeSeller(server), await signIn(server)];
+  const date = await comingDay(server);
+  const page = await anotherPhone(seller);
+  await page.goto('/seller/events/new');
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation({ latitude: 31.95, longitude: 35.94 });
   await field(page, t('title')).fill('Poetry night');
