@@ -19,10 +19,11 @@ export default defineConfig(
     files: ['apps/mobile/**/*.{ts,tsx,js,mjs}'],
     extends: [expo],
     rules: {
-      // These parse every imported package to repeat what the type checker already reports.
+      // These resolve and parse every import, mostly to repeat what the type checker reports.
       'import/export': 'off',
       'import/named': 'off',
       'import/namespace': 'off',
+      'import/no-duplicates': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
@@ -51,7 +52,9 @@ export default defineConfig(
   {
     // Metro bundles pictures through require(), and its tools load their settings as CommonJS.
     files: ['apps/mobile/**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|webp|ttf)$'] }] },
+    rules: {
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|webp|ttf)$'] }],
+    },
   },
   {
     files: ['apps/mobile/*.config.js'],

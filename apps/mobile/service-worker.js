@@ -1,4 +1,4 @@
-/* global self, caches, build */
+/* global build */
 // The web build's service worker. scripts/service-worker.mjs puts `build` in front of it.
 
 const cacheName = `city-market-${build.id}`;

@@ -1,4 +1,5 @@
 // Redraws every icon from mark.svg: node apps/mobile/assets/draw-icons.mjs
+import { Buffer } from 'node:buffer';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 

@@ -196,7 +196,7 @@ describe('as time passes', () => {
     const { shop, shopper, item, order } = await placed();
     const answered = await placeOrder(shopper, [item]);
     await act(shop.owner, answered, 'accept');
-    const send = vi.fn(async (_message: { text: string }) => {});
+    const send = vi.fn<(message: { text: string }) => Promise<void>>(async () => {});
     Object.assign(server.context.messenger, { phone: send, email: send });
     const alertsFor = ({ reference }: { reference: string }) =>
       send.mock.calls.filter(([message]) => message.text.includes(reference));

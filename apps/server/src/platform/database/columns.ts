@@ -7,6 +7,9 @@ export function newId(): string {
   return v7();
 }
 
+/* eslint-disable @typescript-eslint/explicit-module-boundary-types --
+   Drizzle derives each table's row type from the builders' inferred types. */
+
 // Column builders. Names come from the property they are given to, in snake case.
 export const column = {
   id: () => uuid().primaryKey().$defaultFn(newId),
