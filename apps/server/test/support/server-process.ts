@@ -5,9 +5,10 @@ import { fileURLToPath } from 'node:url';
 export const serverBundle = fileURLToPath(new URL('../../dist/bundle/main.js', import.meta.url));
 
 /** Starts the built server as its own process, and waits until it prints its address. */
-export async function spawnServer(args: string[], env: Record<string, string> = {}) {
+export async function spawnServer(args: string[], env: Record<string, string> = {}, cwd?: string) {
   const child = spawn(process.execPath, [serverBundle, ...args], {
     env: { PATH: process.env.PATH, TMPDIR: process.env.TMPDIR, ...env },
+    cwd,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const ended = once(child, 'close');

@@ -1,6 +1,6 @@
 import { limits } from '@city-market/core/limits';
 import compress from '@fastify/compress';
-import { fastify, type FastifyInstance } from 'fastify';
+import { fastify, LogController, type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { mountRoutes } from './mount-routes';
 import { protect } from './protection';
@@ -25,7 +25,7 @@ export async function createApp(
   const app = fastify({
     loggerInstance: context.log,
     // Fastify's request log holds URLs, and so what people searched for and where they are.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.bodyBytes,
     requestTimeout: 120_000,
     trustProxy: options.trustedProxies?.length ? options.trustedProxies : false,
@@ -36,6 +36,10 @@ export async function createApp(
     void reply.header('x-server-time', context.clock.now().getTime());
     void reply.header('cache-control', 'no-store');
     done();
+  });
+  // A connection that was busy at shutdown would otherwise be kept alive, and the server with it.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
   });
   options.instrument?.(app);
   await protect(app, context.settings);
