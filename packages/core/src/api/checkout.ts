@@ -118,7 +118,7 @@ export const checkoutContract = {
   'POST /orders': {
     access: 'user',
     summary: 'Checks out: one order per seller, all or nothing. A key gives the same orders again',
-    headers: z.object({ 'idempotency-key': text(200) }),
+    headers: z.object({ 'idempotency-key': text(200).optional() }),
     body: checkoutRequest,
     reply: checkoutResult,
   },

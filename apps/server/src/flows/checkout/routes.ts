@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { countryOf, route, type Route } from '../../platform/http/route';
 import { pageAfterCheckout, visitOf } from '../payments/card-page';
 import { previewOf, readBasket } from './basket';
@@ -14,7 +15,9 @@ export const checkoutRoutes: Route[] = [
   ),
   route('POST /orders', async (call) => {
     const { context, viewer, body, headers } = call;
-    const made = await checkOut(context, viewer, body, headers['idempotency-key']);
+    // Without a key, nothing can repeat this checkout.
+    const key = headers['idempotency-key'] ?? randomUUID();
+    const made = await checkOut(context, viewer, body, key);
     if (body.paymentMethod !== 'card') return made;
     return {
       ...made,

@@ -3,8 +3,9 @@ import { eq } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Context } from '../../platform/context';
-import { ApiError, found, invalidFields } from '../../platform/http/api-error';
+import { ApiError, found } from '../../platform/http/api-error';
 import { route, type Route, type Viewer } from '../../platform/http/route';
+import { uploadedFile } from '../../platform/http/uploaded-file';
 import { assertUploadAllowance, contentTypeOf, fileKey, storeUpload } from './storage';
 import { uploads } from './tables';
 
@@ -41,12 +42,8 @@ function signLink(context: Context, name: string, expires: string): Buffer {
 export const uploadRoutes: Route[] = [
   route('POST /uploads', async ({ context, viewer, query, request }) => {
     await assertUploadAllowance(context, viewer.id);
-    const file = request.isMultipart() ? await request.file() : undefined;
-    if (file?.fieldname !== 'file') {
-      file?.file.resume();
-      throw invalidFields({ file: 'required' });
-    }
-    return { path: await storeUpload(context, viewer.id, query.purpose, await file.toBuffer()) };
+    const bytes = await uploadedFile(request);
+    return { path: await storeUpload(context, viewer.id, query.purpose, bytes) };
   }),
 
   route('GET /photos/:name', ({ context, params, reply }) => {

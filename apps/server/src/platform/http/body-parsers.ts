@@ -21,6 +21,10 @@ function acceptJson(scope: FastifyInstance): void {
           : done(error, body),
       ),
   );
+  // Some clients label an empty POST as a form.
+  scope.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, text, done) =>
+    text ? done(new ApiError('invalid_input')) : done(null, {}),
+  );
 }
 
 /** Providers sign the exact bytes of a callback, so those must arrive untouched. */
