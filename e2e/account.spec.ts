@@ -85,7 +85,7 @@ test('changing country asks before it empties the cart', async ({ page, server, 
 });
 
 test.describe('on a fresh install', () => {
-  test.use({ welcomed: false });
+  test.use({ welcomed: false, emptyDatabase: true });
 
   test('a newcomer signs in by phone, after a foreign number and a wrong code', async ({
     page,

@@ -13,6 +13,8 @@ import type { Client } from '../apps/server/test/support/client';
 import { makeSeller, signIn } from '../apps/server/test/support/people';
 import { expect, test } from './support/fixtures';
 
+test.use({ emptyDatabase: true });
+
 const cardsOn = (page: Page) => page.getByTestId('product-card').filter({ visible: true });
 
 async function stock(server: Client, products: Partial<NewProduct>[]) {

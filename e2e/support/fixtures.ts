@@ -11,10 +11,12 @@ export interface AppOptions {
   language: Language;
   /** False starts as a fresh install does, with no choices made. */
   welcomed: boolean;
+  /** Starts a server for each test, which costs seconds. Otherwise a worker's tests share one. */
+  emptyDatabase: boolean;
 }
 
 interface Fixtures {
-  /** A guest's client for this test's own server, whose database starts empty. */
+  /** A guest's client. No other test uses this server at the same time. */
   server: Client;
   /** Signs `person` in on `page`, from its next load. */
   useSession: (person: Client) => Promise<void>;
@@ -29,16 +31,27 @@ async function signInOn(context: BrowserContext, person: Client, language: Langu
   await storeOnce(context, 'session-token', String(person.token));
 }
 
-export const test = base.extend<AppOptions & Fixtures>({
+export const test = base.extend<AppOptions & Fixtures, { workerServer: Client }>({
   language: ['en', { option: true }],
   welcomed: [true, { option: true }],
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  server: async ({}, provide, testInfo) => {
+  emptyDatabase: [false, { option: true }],
+
+  workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const running = await startEmptyServer();
+      await provide(new Client(running.url));
+      await running.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  server: async ({ workerServer, emptyDatabase }, provide) => {
+    if (!emptyDatabase) return provide(workerServer);
     const running = await startEmptyServer();
     await provide(new Client(running.url));
     await running.stop();
-    await testInfo.attach('server log', { body: running.output() });
   },
 
   baseURL: ({ server }, provide) => provide(server.url),

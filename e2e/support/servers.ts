@@ -6,7 +6,7 @@ import { spawnServer } from '../../apps/server/test/support/server-process';
 const serveFrom = (folder: string) => spawnServer(['--empty', '--port', '0', '--data', folder]);
 const remove = (folder: string) => rm(folder, { recursive: true });
 
-/** Creating a database takes seconds, so it is done once and each test gets a copy. */
+/** Creating a database takes seconds, so it is done once and each server gets a copy. */
 export async function makeEmptyData() {
   const root = await mkdtemp(join(tmpdir(), 'city-market-browser-'));
   const server = await serveFrom(join(root, 'empty'));
@@ -23,7 +23,6 @@ export async function startEmptyServer() {
   const server = await serveFrom(folder);
   return {
     url: server.url,
-    output: server.output,
     async stop() {
       await server.stop('SIGKILL');
       await remove(folder);
