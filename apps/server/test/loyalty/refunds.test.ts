@@ -69,19 +69,23 @@ describe('asking and deciding', () => {
     expect(await refusalOf(shopper.askRefund(order, 1_000))).toBe('409 refund_not_available');
   });
 
-  it('holds back completion until a rejection, which needs a reason', async () => {
+  it('holds back completion until a rejection, and keeps its reason', async () => {
     const { shopper, order } = await delivered(30_000);
     const { id } = await shopper.askRefund(order, 1_000);
     await market.wait(days(3));
     expect((await reread(shopper, order)).status).toBe('delivered');
-    expect(await refusalOf(market.decide(id, { status: 'rejected', note: ' ' }))).toBe(
-      '400 invalid_input',
-    );
     const rejected = await market.decide(id, { status: 'rejected', note: 'It was used' });
     expect(rejected).toMatchObject({ status: 'rejected', note: 'It was used' });
     expect((await reread(shopper, order)).status).toBe('completed');
     expect((await shopper.points()).balance).toBe(30);
     expect((await shopper.wallet()).balanceMinor).toBe(0);
+  });
+
+  it('can be rejected without a note', async () => {
+    const { shopper, order } = await delivered(30_000);
+    const { id } = await shopper.askRefund(order, 1_000);
+    const rejected = await market.decide(id, { status: 'rejected' });
+    expect(rejected).toMatchObject({ status: 'rejected', note: null });
   });
 
   it('records who decided what', async () => {

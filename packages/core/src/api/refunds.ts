@@ -85,8 +85,7 @@ const refundDecision = z
     amountMinor: refundAmount.optional(),
     to: z.enum(refundDestinations).optional(),
     note: optionalText(limits.noteLength).optional(),
-  })
-  .refine(({ status, note }) => status === 'approved' || !!note, problem('required', ['note']));
+  });
 export type RefundDecision = Held<typeof refundDecision>;
 
 const refundQueue = z.enum(['requested', 'approved', 'closed']);
