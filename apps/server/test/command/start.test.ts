@@ -9,7 +9,8 @@ import { spawnServer } from '../support/server-process';
 let data: string;
 let running: Awaited<ReturnType<typeof spawnServer>>;
 
-const start = (port: string, folder = data) => spawnServer(['--empty', '--port', port, '--data', folder]);
+const start = (port: string, folder = data) =>
+  spawnServer(['--empty', '--port', port, '--data', folder]);
 
 /** Everything that a start which must fail prints. */
 function complaint(port: string, folder?: string) {
@@ -31,7 +32,9 @@ afterAll(async () => {
 
 test('a busy port gives one line', async () => {
   const { port } = new URL(running.url);
-  expect(await complaint(port, ':memory:')).toEqual([expect.stringContaining(`Port ${port} is already in use`)]);
+  expect(await complaint(port, ':memory:')).toEqual([
+    expect.stringContaining(`Port ${port} is already in use`),
+  ]);
 });
 
 test('a port that is no number gives one line', async () => {
@@ -39,7 +42,9 @@ test('a port that is no number gives one line', async () => {
 });
 
 test('a second process on the same data folder gives one line', async () => {
-  expect(await complaint('0')).toEqual([expect.stringContaining(`Another process is using ${data}`)]);
+  expect(await complaint('0')).toEqual([
+    expect.stringContaining(`Another process is using ${data}`),
+  ]);
 });
 
 test('a second start keeps accounts, sessions, files and the moved clock', async () => {

@@ -79,13 +79,12 @@ const refundRequest = z.object({
 });
 export type RefundRequest = Held<typeof refundRequest>;
 
-const refundDecision = z
-  .object({
-    status: z.enum(['approved', 'rejected']),
-    amountMinor: refundAmount.optional(),
-    to: z.enum(refundDestinations).optional(),
-    note: optionalText(limits.noteLength).optional(),
-  });
+const refundDecision = z.object({
+  status: z.enum(['approved', 'rejected']),
+  amountMinor: refundAmount.optional(),
+  to: z.enum(refundDestinations).optional(),
+  note: optionalText(limits.noteLength).optional(),
+});
 export type RefundDecision = Held<typeof refundDecision>;
 
 const refundQueue = z.enum(['requested', 'approved', 'closed']);
