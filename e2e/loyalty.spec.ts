@@ -64,7 +64,7 @@ test('acceptance check 5: the slider at its end uses 1,000 of 5,000 points and t
 
   const slider = page.getByRole('slider', { name: spending('slider') });
   await slider.scrollIntoViewIfNeeded();
-  await page.waitForLoadState('networkidle');
+  await expect(button(page, translator(checkoutMessages, language)('place'))).toBeEnabled();
   const requests: string[] = [];
   page.on(
     'request',
