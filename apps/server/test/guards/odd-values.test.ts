@@ -1,6 +1,9 @@
 import type { RouteKey } from '@city-market/core/api/contract';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
+import { makeProduct } from '../support/catalogue';
+import { makeSeller } from '../support/people';
+import { makeEvent, makeService } from '../support/scheduling';
 import { useServer } from '../support/server';
 import { examples, type Example } from './examples';
 import { publishedOperations, type Operation, type Schema } from './openapi';
@@ -44,6 +47,9 @@ let draws = 0;
 
 beforeAll(async () => {
   scene = await makeScene(server);
+  // A list hands out a cursor only when it has a second item.
+  const rival = await makeSeller(server);
+  await Promise.all([makeProduct(scene.seller), makeService(rival), makeEvent(rival)]);
   operations = await publishedOperations(server);
 });
 
@@ -84,6 +90,12 @@ function nextOddities() {
   return [...usualSuspects, ...fc.sample(some, { seed: seed + draws++, numRuns: 1 }).flat()];
 }
 
+function leavesOf(value: unknown, path: Path = []): Path[] {
+  if (typeof value !== 'object' || value === null) return [path];
+  const parts = Array.isArray(value) ? [...value.entries()] : Object.entries(value);
+  return parts.flatMap(([name, part]) => leavesOf(part, [...path, name]));
+}
+
 /** Broken cursors, and the list's real one with each of its parts spoiled in turn. */
 async function oddCursors(key: RouteKey, example: Example) {
   const response = await example.by.send(key, {
@@ -92,8 +104,8 @@ async function oddCursors(key: RouteKey, example: Example) {
   });
   const { nextCursor } = (await response.json()) as { nextCursor: string | null };
   const real = nextCursor ? JSON.parse(Buffer.from(nextCursor, 'base64url').toString()) : [];
-  const spoiled = Object.keys(real as object).flatMap((index) =>
-    [...nextOddities(), 1e308, 1e-320, -1].map((value) => withValue(real, [Number(index)], value)),
+  const spoiled = leavesOf(real).flatMap((leaf) =>
+    [...nextOddities(), 1e308, 1e-320, -1].map((value) => withValue(real, leaf, value)),
   );
   return [...brokenCursors, ...spoiled].map(encode);
 }

@@ -16,7 +16,7 @@ export async function makeScene(guest: TestServer) {
   const product = await makeProduct(seller, { stock: 100_000, priceMinor: 2_000 });
   const items = [productLine(product)];
   const byWallet = { paymentMethod: 'wallet', addressId: address.id } as const;
-  await topUp(shopper, 1_000_000);
+  await topUp(shopper, 20_000_000);
 
   const orderAfter = async (...steps: OrderAction[]) => {
     const order = await placeOrder(shopper, items, byWallet);
