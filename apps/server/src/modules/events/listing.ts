@@ -8,8 +8,10 @@ import { z } from 'zod';
 import type { Database } from '../../platform/database/connection';
 import {
   newestFirst,
+  oldestFirst,
   readCursor,
   toPage,
+  type Keyset,
   type Page,
   type PageRequest,
 } from '../../platform/database/paging';
@@ -18,9 +20,7 @@ import { matchesSearch, shownIn } from '../listings';
 import { presentEvent, readEvents } from './reading';
 import { events, type EventRow } from './tables';
 
-interface Sorting {
-  after: SQL | undefined;
-  order: SQL[];
+interface Sorting extends Keyset {
   keyOf(event: EventRow): unknown[];
 }
 
@@ -47,13 +47,7 @@ function startKey(event: EventRow): unknown[] {
 }
 
 function soonestFirst(cursor: string | undefined): Sorting {
-  const key = readCursor(cursor, z.tuple([instant, id]));
-  const sortKey = sql`${events.startsAt}, ${events.id}`;
-  return {
-    after: key && sql`(${sortKey}) > (${key[0].toISOString()}, ${key[1]})`,
-    order: [sortKey],
-    keyOf: startKey,
-  };
+  return { ...oldestFirst(events.startsAt, events.id, cursor), keyOf: startKey };
 }
 
 function latestFirst(cursor: string | undefined): Sorting {

@@ -1,14 +1,12 @@
-import { id, instant } from '@city-market/core/api/fields';
 import type { SellerTab, ShopperTab } from '@city-market/core/api/orders';
 import { minutesAfter } from '@city-market/core/order-timers';
 import { orderRules, type OrderKind } from '@city-market/core/orders';
 import { dayMinutes } from '@city-market/core/zoned-time';
 import { and, count, eq, gte, isNotNull, lt, lte, ne, not, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Database } from '../../platform/database/connection';
 import {
   newestFirst,
-  readCursor,
+  oldestFirst,
   toPage,
   type Page,
   type PageRequest,
@@ -23,22 +21,14 @@ type QueuedReply = OrderReply & { shopperName: string };
 /** Newest first by creation, or earliest first by another time. */
 type SortTime = 'createdAt' | 'startsAt' | 'dueAt';
 
-function keyset(time: SortTime, cursor?: string): { after: SQL | undefined; order: SQL[] } {
-  if (time === 'createdAt') return newestFirst(orders.createdAt, orders.id, cursor);
-  const key = readCursor(cursor, z.tuple([instant, id]));
-  return {
-    after: key && sql`(${orders[time]}, ${orders.id}) > (${key[0].toISOString()}, ${key[1]})`,
-    order: [sql`${orders[time]}`, sql`${orders.id}`],
-  };
-}
-
 async function pageOfOrders(
   db: Database,
   where: SQL | undefined,
   { cursor, limit }: PageRequest,
   time: SortTime = 'createdAt',
 ): Promise<Page<OrderReply>> {
-  const { after, order } = keyset(time, cursor);
+  const keyset = time === 'createdAt' ? newestFirst : oldestFirst;
+  const { after, order } = keyset(orders[time], orders.id, cursor);
   const rows = await db
     .select()
     .from(orders)

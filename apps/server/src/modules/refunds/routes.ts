@@ -1,8 +1,6 @@
-import { id, instant } from '@city-market/core/api/fields';
 import type { RefundQueue } from '@city-market/core/api/refunds';
-import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import { newestFirst, readCursor, toPage } from '../../platform/database/paging';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { newestFirst, oldestFirst, toPage } from '../../platform/database/paging';
 import { route, type Route } from '../../platform/http/route';
 import { users } from '../accounts';
 import { orders } from '../orders';
@@ -39,14 +37,6 @@ const queues: Record<RefundQueue | 'open', SQL> = {
   requested: sql`${refunds.status} = 'requested'`,
   approved: sql`${refunds.status} = 'approved'`,
   closed: sql`${refunds.status} in ('rejected', 'paid')`,
-};
-
-const oldestFirst: typeof newestFirst = (timeColumn, idColumn, cursor) => {
-  const key = readCursor(cursor, z.tuple([instant, id]));
-  return {
-    after: key && sql`(${timeColumn}, ${idColumn}) > (${key[0].toISOString()}, ${key[1]})`,
-    order: [asc(timeColumn), asc(idColumn)],
-  };
 };
 
 export const refundRoutes: Route[] = [

@@ -1,4 +1,4 @@
-import { id, instant } from '@city-market/core/api/fields';
+import { id } from '@city-market/core/api/fields';
 import { canonicalCity } from '@city-market/core/cities';
 import type { CountryCode } from '@city-market/core/countries';
 import { searchKey } from '@city-market/core/search-text';
@@ -6,7 +6,13 @@ import type { SellerKind, SellerStatus } from '@city-market/core/sellers';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../platform/database/connection';
-import { readCursor, toPage, type Page, type PageRequest } from '../../platform/database/paging';
+import {
+  oldestFirst,
+  readCursor,
+  toPage,
+  type Page,
+  type PageRequest,
+} from '../../platform/database/paging';
 import { ApiError } from '../../platform/http/api-error';
 import { sellers, type SellerRow } from './tables';
 
@@ -22,7 +28,6 @@ const isGold = sql`(${sellers.tier} = 'gold')`;
 const isVerified = sql`${sellers.status} = 'verified'`;
 
 const rankKey = z.tuple([z.boolean(), z.number().min(0).max(5), id]);
-const queueKey = z.tuple([instant, id]);
 
 export async function findSeller(db: Database, sellerId: string): Promise<SellerRow | undefined> {
   const [seller] = await db.select().from(sellers).where(eq(sellers.id, sellerId));
@@ -63,7 +68,7 @@ export async function listByStatus(
   db: Database,
   { status, q, cursor, limit }: PageRequest & { status: SellerStatus; q?: string },
 ): Promise<Page<SellerRow>> {
-  const key = readCursor(cursor, queueKey);
+  const { after, order } = oldestFirst(sellers.appliedAt, sellers.id, cursor);
   const rows = await db
     .select()
     .from(sellers)
@@ -72,10 +77,10 @@ export async function listByStatus(
         eq(sellers.status, status),
         isNull(sellers.closedAt),
         q ? sql`strpos(${sellers.searchKey}, ${searchKey(q)}) > 0` : undefined,
-        key && sql`(${sellers.appliedAt}, ${sellers.id}) > (${key[0].toISOString()}, ${key[1]})`,
+        after,
       ),
     )
-    .orderBy(sellers.appliedAt, sellers.id)
+    .orderBy(...order)
     .limit(limit + 1);
   return toPage(rows, limit, (row) => [row.appliedAt, row.id]);
 }

@@ -1,5 +1,5 @@
 import { id, instant } from '@city-market/core/api/fields';
-import { desc, sql, type AnyColumn, type SQL } from 'drizzle-orm';
+import { asc, desc, sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalidFields } from '../http/api-error';
 
@@ -34,6 +34,11 @@ export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unk
   return { items, nextCursor };
 }
 
+export interface Keyset {
+  after: SQL | undefined;
+  order: SQL[];
+}
+
 const timeAndId = z.tuple([instant, id]);
 
 /** The keyset for a list that runs newest first. Its page key is `[time, id]`. */
@@ -41,10 +46,23 @@ export function newestFirst(
   timeColumn: AnyColumn,
   idColumn: AnyColumn,
   cursor: string | undefined,
-): { after: SQL | undefined; order: SQL[] } {
+): Keyset {
   const key = readCursor(cursor, timeAndId);
   return {
     after: key && sql`(${timeColumn}, ${idColumn}) < (${key[0].toISOString()}, ${key[1]})`,
     order: [desc(timeColumn), desc(idColumn)],
+  };
+}
+
+/** The keyset for a list that runs oldest first. Its page key is `[time, id]`. */
+export function oldestFirst(
+  timeColumn: AnyColumn,
+  idColumn: AnyColumn,
+  cursor: string | undefined,
+): Keyset {
+  const key = readCursor(cursor, timeAndId);
+  return {
+    after: key && sql`(${timeColumn}, ${idColumn}) > (${key[0].toISOString()}, ${key[1]})`,
+    order: [asc(timeColumn), asc(idColumn)],
   };
 }
