@@ -26,10 +26,7 @@ export type Paged<P extends Page> = UseInfiniteQueryResult<InfiniteData<P>> & {
   loadMore: () => void;
 };
 
-export function pagedOptions<P extends Page>({
-  fetchPage,
-  ...options
-}: PagedOptions<P>): ListOptions<P> {
+function pagedOptions<P extends Page>({ fetchPage, ...options }: PagedOptions<P>): ListOptions<P> {
   return {
     ...options,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),

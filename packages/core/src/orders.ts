@@ -45,7 +45,6 @@ export const paymentStatuses = [
   'refunded',
   'partially_refunded',
 ] as const;
-export type PaymentStatus = (typeof paymentStatuses)[number];
 
 export const cancelCauses = [
   'shopper',

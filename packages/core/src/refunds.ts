@@ -22,7 +22,6 @@ export const refundCauses = [
   'cancelled_transfer',
   'claimed_transfer',
 ] as const;
-export type RefundCause = (typeof refundCauses)[number];
 
 /** Goods can be refunded for this long after delivery. */
 export const refundWindowDays = 14;

@@ -11,7 +11,7 @@ import { freePort } from './free-port';
 const debianFolder = '/usr/lib/postgresql';
 
 /** Debian keeps the server's programs off the PATH. `POSTGRES_BIN` names any other folder. */
-export function postgresProgram(name: string) {
+function postgresProgram(name: string) {
   const newest = existsSync(debianFolder) && readdirSync(debianFolder).sort().at(-1);
   return join(process.env.POSTGRES_BIN ?? (newest ? join(debianFolder, newest, 'bin') : ''), name);
 }

@@ -12,7 +12,7 @@ export class TestServer extends Client {
   declare stop: () => Promise<void>;
 }
 
-export async function newDatabaseUrl() {
+async function newDatabaseUrl() {
   const adminUrl = process.env.TEST_POSTGRES_URL;
   return adminUrl && createDatabase(adminUrl);
 }

@@ -23,10 +23,6 @@ export function optionalAmountOf(text: string, country: Denomination): number | 
   return isBlank(text) ? null : amountOf(text, country);
 }
 
-export function optionalWholeOf(text: string): number | null {
-  return isBlank(text) ? null : wholeOf(text);
-}
-
 export function amountText(minor: number | null | undefined, country: Denomination): string {
   return minor === null || minor === undefined ? '' : amountAsTyped(minor, country);
 }

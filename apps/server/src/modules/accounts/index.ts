@@ -3,7 +3,7 @@ export { validField } from './contact';
 export { accountRoutes } from './routes';
 export { authenticate } from './sessions';
 export { signIn } from './sign-in';
-export { addresses, users, type AddressRow, type UserRow } from './tables';
+export { users, type AddressRow, type UserRow } from './tables';
 export {
   displayNames,
   ensureAccount,

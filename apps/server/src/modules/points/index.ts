@@ -8,7 +8,7 @@ export {
   spendPoints,
   type Holder,
 } from './ledger';
-export { pointsBalances, pointsEntries } from './tables';
+export { pointsEntries } from './tables';
 export { pointsRoutes } from './routes';
 export {
   ledgerPage,

@@ -1,3 +1,3 @@
 export { payFromWallet, refundToWallet, topUpWallet, walletBalance } from './ledger';
-export { walletBalances, walletEntries } from './tables';
+export { walletBalances } from './tables';
 export { walletRoutes } from './routes';

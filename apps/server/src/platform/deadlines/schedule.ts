@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Work } from '../database/transaction';
 import { deadlines } from './tables';
@@ -28,10 +28,4 @@ export async function schedule(work: Work, ...due: Deadline[]): Promise<void> {
       target: [deadlines.kind, deadlines.subjectId],
       set: { dueAt: sql`excluded.due_at`, failures: 0, claim: null },
     });
-}
-
-export async function unschedule(work: Work, subjectId: string, kinds: string[]): Promise<void> {
-  await work.db
-    .delete(deadlines)
-    .where(and(inArray(deadlines.kind, kinds), eq(deadlines.subjectId, subjectId)));
 }
