@@ -33,6 +33,7 @@ export default defineConfig(
   {
     rules: {
       eqeqeq: ['error', 'smart'],
+      'no-empty-pattern': 'error',
       'no-unused-vars': 'off',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
