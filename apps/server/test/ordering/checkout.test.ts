@@ -170,7 +170,8 @@ describe('refusals', () => {
       expect(await refusalOf(shopper, items, options)).toMatchObject(refusal);
     }
     const { body } = await checkoutInput(shopper, [item]);
-    expect(await shopper.refusal('POST /orders', { body })).toMatchObject({ status: 400 });
+    const headers = { 'idempotency-key': 'k'.repeat(201) };
+    expect(await shopper.refusal('POST /orders', { body, headers })).toMatchObject({ status: 400 });
   });
 
   it('keeps to what the seller offers', async () => {
