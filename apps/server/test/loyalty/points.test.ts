@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { listen } from '../support/live';
 import { days, hours, refusalOf } from '../support/loyalty';
 import { useMarket } from './market';
 
@@ -36,6 +37,16 @@ describe('spending and earning', () => {
       { delta: 12, reason: 'purchase', balanceAfter: 13 },
       { delta: -999, reason: 'redeem', balanceAfter: 1 },
     ]);
+  });
+
+  it('tells the shopper when points arrive', async () => {
+    const shopper = await market.shopper();
+    const order = await shopper.buy(12_000);
+    const { messages } = await listen(shopper.client);
+    await market.complete(order);
+    await expect
+      .poll(() => messages.filter(({ type }) => type === 'points'))
+      .toEqual([{ type: 'points', delta: 12, reason: 'purchase', orderId: order.id }]);
   });
 
   it('earns nothing on 0.999, and says so beforehand', async () => {
